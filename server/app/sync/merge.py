@@ -1,0 +1,99 @@
+"""The merge rules, as one upsert statement for each table.
+
+A pushed row that differs from the stored one always gets a new `changed_at`, even when it loses
+the merge, so the device that pushed it pulls the winner. An identical row changes nothing.
+"""
+
+from collections.abc import Callable, Mapping
+from typing import Any
+
+from sqlalchemy import (
+    ColumnCollection,
+    ColumnElement,
+    DateTime,
+    Text,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    column,
+    func,
+    select,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import JSON, Insert, insert
+
+from app.models import PhotoRow, RecordRow, SyncedRow, VisitRow
+from app.sync.changes import CHANGE_STEP
+
+FLAGS = ("visited", "seal", "wanted")
+
+Columns = ColumnCollection[str, Any]
+# Maps the stored and the incoming row to the condition under which each incoming column wins.
+MergeRule = Callable[[Columns, Columns], Mapping[str, ColumnElement[bool]]]
+
+
+def merge_record(stored: Columns, incoming: Columns) -> dict[str, ColumnElement[bool]]:
+    """Each flag comes from its later stamp. Null is earliest, and on a tie true wins."""
+    conditions = {"updated_at": incoming.updated_at > stored.updated_at}
+    for flag in FLAGS:
+        stamp = f"{flag}_updated_at"
+        incoming_rank = tuple_(func.coalesce(incoming[stamp], ""), incoming[flag])
+        stored_rank = tuple_(func.coalesce(stored[stamp], ""), stored[flag])
+        conditions[flag] = conditions[stamp] = incoming_rank > stored_rank
+    return conditions
+
+
+def merge_visit(stored: Columns, incoming: Columns) -> dict[str, ColumnElement[bool]]:
+    """The whole row with the greater `updated_at` wins. On a tie the stored row stays."""
+    names = ("shrine_id", "date", "precision", "note", "created_at", "updated_at", "deleted")
+    return dict.fromkeys(names, incoming.updated_at > stored.updated_at)
+
+
+def merge_photo(stored: Columns, incoming: Columns) -> dict[str, ColumnElement[bool]]:
+    """A tombstone wins over any live row. Otherwise the greater `updated_at` wins."""
+    incoming_rank = tuple_(incoming.deleted, incoming.updated_at)
+    stored_rank = tuple_(stored.deleted, stored.updated_at)
+    names = ("shrine_id", "created_at", "updated_at", "deleted")
+    return dict.fromkeys(names, incoming_rank > stored_rank)
+
+
+def build_upsert(model: type[SyncedRow], merge_rule: MergeRule) -> Insert:
+    """Return a statement with the parameters `account_id`, `first_changed_at` and `rows`.
+
+    `rows` is a JSON array of objects whose keys are column names.
+    """
+    stored = model.__table__.columns
+    pushed_columns = [each for each in stored if each.name not in ("account_id", "changed_at")]
+    rows = (
+        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        .table_valued(*(column(each.name, each.type) for each in pushed_columns))
+        .render_derived(with_types=True)
+    )
+    statement = insert(model).from_select(
+        [stored.account_id, stored.changed_at, *pushed_columns],
+        select(
+            bindparam("account_id", type_=Uuid),
+            bindparam("first_changed_at", type_=DateTime(timezone=True))
+            + (func.row_number().over() - 1) * CHANGE_STEP,
+            rows,
+        ),
+    )
+    incoming = statement.excluded
+    conditions = merge_rule(stored, incoming)
+    merged_values = {
+        name: case((incoming_wins, incoming[name]), else_=stored[name])
+        for name, incoming_wins in conditions.items()
+    }
+    return statement.on_conflict_do_update(
+        index_elements=model.__table__.primary_key,
+        set_={**merged_values, "changed_at": incoming.changed_at},
+        where=tuple_(*(stored[name] for name in conditions)).is_distinct_from(
+            tuple_(*(incoming[name] for name in conditions))
+        ),
+    )
+
+
+UPSERT_RECORDS = build_upsert(RecordRow, merge_record)
+UPSERT_VISITS = build_upsert(VisitRow, merge_visit)
+UPSERT_PHOTOS = build_upsert(PhotoRow, merge_photo)

@@ -1,0 +1,163 @@
+import errno
+import os
+import socket
+import tempfile
+
+import pytest
+
+from app.photos import transfers
+from app.photos.transfers import MAX_PHOTO_BYTES
+from tests.support.device import get_error
+from tests.support.rows import LATER, build_image, build_photo
+
+JPEG = build_image()
+
+
+def raise_disk_full(*_arguments):
+    raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
+
+
+def test_uploaded_file_reaches_the_other_device(device, second_device):
+    photo = device.add_photo_row()
+
+    assert device.upload(photo, JPEG).status_code == 204
+
+    response = second_device.download(photo)
+    assert (response.headers["Content-Type"], response.content) == ("image/jpeg", JPEG)
+
+
+def test_upload_makes_the_row_change_again(device):
+    photo = device.add_photo_row()
+    cursor = device.pull()["cursor"]
+
+    device.upload(photo, JPEG)
+
+    assert device.pull(cursor)["photos"] == [photo]
+
+
+def test_repeated_upload_keeps_the_first_file(device):
+    photo = device.add_photo()
+
+    assert device.upload(photo, build_image(color="blue")).status_code == 204
+
+    assert device.download(photo).content == JPEG
+
+
+def test_file_is_stored_under_its_id_whatever_its_name(device, list_files):
+    photo = device.add_photo_row()
+
+    device.upload(photo, JPEG, filename="../御朱印.html")
+
+    assert list_files(device) == [f"{photo['id']}.jpg"]
+
+
+def test_download_before_the_upload_is_photo_file_missing(device):
+    assert get_error(device.download(device.add_photo_row())) == (404, "photoFileMissing")
+
+
+def test_transfers_without_a_row_are_photo_not_found(device):
+    photo = build_photo()
+
+    assert get_error(device.upload(photo, JPEG)) == (404, "photoNotFound")
+    assert get_error(device.download(photo)) == (404, "photoNotFound")
+
+
+def test_transfers_of_another_accounts_id_are_photo_not_found(device, other_account):
+    photo = device.add_photo()
+
+    assert get_error(other_account.upload(photo, JPEG)) == (404, "photoNotFound")
+    assert get_error(other_account.download(photo)) == (404, "photoNotFound")
+
+
+def test_same_id_in_another_account_has_its_own_file(device, other_account):
+    photo = device.add_photo()
+
+    other_account.push(photos=[photo])
+
+    assert get_error(other_account.download(photo)) == (404, "photoFileMissing")
+
+
+def test_another_accounts_tombstone_keeps_the_file(device, other_account):
+    photo = device.add_photo()
+
+    other_account.push(photos=[{**photo, "deleted": True}])
+
+    assert device.download(photo).content == JPEG
+
+
+def test_tombstone_deletes_the_file(device, list_files):
+    photo = device.add_photo()
+
+    device.push(photos=[{**photo, "updatedAt": LATER, "deleted": True}])
+
+    assert list_files(device) == []
+    assert get_error(device.download(photo)) == (404, "photoNotFound")
+
+
+def test_tombstone_during_the_upload_leaves_no_file(device, list_files, monkeypatch):
+    photo = device.add_photo_row()
+
+    def push_tombstone(content):
+        device.push(photos=[{**photo, "deleted": True}])
+        return content
+
+    monkeypatch.setattr(transfers, "sanitize_jpeg", push_tombstone)
+
+    assert get_error(device.upload(photo, JPEG)) == (404, "photoNotFound")
+    assert list_files(device) == []
+
+
+def test_interrupted_upload_stores_nothing_and_can_be_repeated(device, list_files):
+    photo = device.add_photo_row()
+    request = device.client.build_request("PUT", "/", files={"file": ("seal.jpg", JPEG)})
+    body = request.read()
+    head = (
+        f"PUT /photos/{photo['id']} HTTP/1.1\r\nHost: localhost\r\n"
+        f"Authorization: Bearer {device.token}\r\n"
+        f"Content-Type: {request.headers['Content-Type']}\r\nContent-Length: {len(body)}\r\n\r\n"
+    )
+
+    with socket.create_connection((request.url.host, request.url.port)) as connection:
+        connection.sendall(head.encode() + body[: len(body) // 2])
+        connection.shutdown(socket.SHUT_WR)
+        connection.recv(1024)
+
+    assert list_files(device) == []
+    assert device.upload(photo, JPEG).status_code == 204
+
+
+def test_full_disk_is_storage_full_and_leaves_no_file(device, list_files, monkeypatch):
+    photo = device.add_photo_row()
+    monkeypatch.setattr(os, "fsync", raise_disk_full)
+
+    assert get_error(device.upload(photo, JPEG)) == (507, "storageFull")
+    assert list_files(device) == []
+
+
+def test_full_temporary_directory_is_storage_full(device, monkeypatch):
+    photo = device.add_photo_row()
+    monkeypatch.setattr(tempfile.SpooledTemporaryFile, "rollover", raise_disk_full)
+
+    response = device.upload(photo, JPEG.ljust(2 * 1024 * 1024, b"\0"))
+
+    assert get_error(response) == (507, "storageFull")
+
+
+def test_file_at_the_size_limit_is_accepted(device):
+    response = device.upload(device.add_photo_row(), JPEG.ljust(MAX_PHOTO_BYTES, b"\0"))
+
+    assert response.status_code == 204
+
+
+@pytest.mark.parametrize("excess_bytes", [1, 1024 * 1024])
+def test_file_over_the_size_limit_is_refused(device, excess_bytes):
+    content = JPEG.ljust(MAX_PHOTO_BYTES + excess_bytes, b"\0")
+
+    assert get_error(device.upload(device.add_photo_row(), content)) == (413, "bodyTooLarge")
+
+
+def test_png_is_refused(device, list_files):
+    response = device.upload(device.add_photo_row(), build_image("PNG"))
+
+    assert get_error(response) == (415, "invalidPhoto")
+    assert list_files(device) == []
