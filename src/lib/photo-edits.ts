@@ -1,0 +1,32 @@
+import { setFlags } from './flags';
+import { getLiveRows, getRecord, type Notebook } from './notebook';
+import { getNextTimestamp, type RowBatch, type SealPhoto } from './rows';
+
+export type PhotoInput = { shrineId: string; photoIds: readonly string[] };
+
+/** Adding a photo also sets `seal`. `createdAt` rises by 1 ms per photo, which keeps the order of `photoIds`. */
+export function addPhotos(notebook: Notebook, { shrineId, photoIds }: PhotoInput, nowMs: number): Partial<RowBatch> {
+  return {
+    records: [setFlags(getRecord(notebook, shrineId), { seal: true }, nowMs)],
+    photos: photoIds.map((id, index) => {
+      const createdAt = new Date(nowMs + index).toISOString();
+      return { id, shrineId, createdAt, updatedAt: createdAt, deleted: false };
+    }),
+  };
+}
+
+export function deletePhoto(notebook: Notebook, photoId: string, nowMs: number): Partial<RowBatch> {
+  const photo = notebook.photos.get(photoId);
+  if (!photo) return {};
+  return { photos: [{ ...photo, updatedAt: getNextTimestamp(photo.updatedAt, nowMs), deleted: true }] };
+}
+
+/** Groups the live photos by shrine id, oldest first. */
+export function groupPhotosByShrine(photos: Notebook['photos']): Map<string, SealPhoto[]> {
+  const sortedPhotos = getLiveRows(photos).sort((first, second) =>
+    first.createdAt + first.id < second.createdAt + second.id ? -1 : 1,
+  );
+  const groups = new Map<string, SealPhoto[]>();
+  for (const photo of sortedPhotos) groups.set(photo.shrineId, [...(groups.get(photo.shrineId) ?? []), photo]);
+  return groups;
+}

@@ -1,0 +1,4 @@
+export type DatePickerProps = object;
+export function NativeDatePicker(): null {
+  return null;
+}

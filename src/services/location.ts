@@ -1,0 +1,2 @@
+export type LocationService = object;
+export const nativeLocation: LocationService = {};

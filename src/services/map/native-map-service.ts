@@ -1,0 +1,4 @@
+import type { MapService } from './map-service';
+export function createNativeMapService(): MapService {
+  return {};
+}

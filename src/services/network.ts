@@ -1,0 +1,18 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { createStore } from 'zustand/vanilla';
+
+export type Network = {
+  isOnline: () => boolean;
+  /** Calls `listener` whenever `isOnline` changes, and returns the function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+};
+
+export function createNativeNetwork(): Network {
+  // An unknown state counts as online, because a failed request is handled anyway.
+  const onlineStore = createStore(() => true);
+  const update = (state: NetworkState): void =>
+    onlineStore.setState(state.isConnected !== false && state.isInternetReachable !== false);
+  addNetworkStateListener(update);
+  void getNetworkStateAsync().then(update);
+  return { isOnline: onlineStore.getState, subscribe: onlineStore.subscribe };
+}

@@ -1,0 +1,2 @@
+export type PhotoPicker = object;
+export const nativePhotoPicker: PhotoPicker = {};
