@@ -1,0 +1,12 @@
+const { name, slug, scheme, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', lang: 'ja' },
+  experiments: { reactCompiler: true },
+};

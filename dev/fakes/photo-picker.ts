@@ -1,0 +1,3 @@
+export function createPreviewPhotoPicker(): object {
+  return {};
+}

@@ -1,0 +1,48 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const ANIMATION_DURATION_MS = 700;
+// The rules that carry over to a phone: names, states and contrast.
+const ACCESSIBILITY_RULES = [
+  'button-name',
+  'link-name',
+  'label',
+  'image-alt',
+  'role-img-alt',
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'aria-required-attr',
+  'nested-interactive',
+  'color-contrast',
+];
+
+/**
+ * Declares one screenshot: opens `url`, runs `prepare`, and writes `screenshots/<project>/<name>.png`.
+ * At 390 points the screen is also checked with axe.
+ */
+export function captureScreen(name: string, url: string, prepare?: (page: Page) => Promise<unknown>): void {
+  test(name, async ({ page, viewport }, { project }) => {
+    const session = await page.context().newCDPSession(page);
+    const insets = viewport?.width === 320 ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.goto(url);
+    await page.getByRole('button').or(page.getByRole('heading')).filter({ visible: true }).first().waitFor();
+    await prepare?.(page);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+
+    if (viewport?.width !== 390) return;
+    const { violations } = await new AxeBuilder({ page }).withRules(ACCESSIBILITY_RULES).analyze();
+    expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
+  });
+}
+
+/** Scrolls whatever is under the middle of the screen. */
+export async function scrollBy(page: Page, distance: number): Promise<void> {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, distance);
+}

@@ -1,0 +1,1 @@
+export { BulkEntryScreen as default } from '@/components/bulk-entry/bulk-entry-screen';

@@ -1,0 +1,1 @@
+export { InnerShrineScreen as default } from '@/components/inner-shrine/inner-shrine-screen';

@@ -1,0 +1,1 @@
+export { InnerShrineListScreen as default } from '@/components/inner-shrine/inner-shrine-list-screen';

@@ -1,0 +1,1 @@
+export { NationalMapScreen as default } from '@/components/map/national-map-screen';

@@ -1,0 +1,1 @@
+export { RegionMapScreen as default } from '@/components/map/region-map-screen';

@@ -1,0 +1,1 @@
+export { ShrineSearchScreen as default } from '@/components/search/shrine-search-screen';

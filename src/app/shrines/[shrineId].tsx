@@ -1,0 +1,1 @@
+export { ShrineScreen as default } from '@/components/shrine/shrine-screen';

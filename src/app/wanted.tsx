@@ -1,0 +1,1 @@
+export { WantedListScreen as default } from '@/components/explore/wanted-list-screen';

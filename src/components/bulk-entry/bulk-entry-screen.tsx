@@ -1,0 +1,3 @@
+export function BulkEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WantedListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InnerShrineListScreen(): null {
+  return null;
+}

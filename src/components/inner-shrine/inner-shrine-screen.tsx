@@ -1,0 +1,3 @@
+export function InnerShrineScreen(): null {
+  return null;
+}

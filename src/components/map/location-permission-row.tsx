@@ -1,0 +1,3 @@
+export function LocationPermissionRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NationalMapScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RegionMapScreen(): null {
+  return null;
+}

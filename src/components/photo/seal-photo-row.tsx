@@ -1,0 +1,3 @@
+export function SealPhotoRow(_props: { shrineId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShrineSearchScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShrineScreen(): null {
+  return null;
+}

@@ -1,0 +1,39 @@
+import { YStack } from '@tamagui/stacks';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Icon } from './icon';
+import { BodyText, MinchoText } from './text';
+
+type Props = {
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  /** Drawn instead of `icon`. */
+  illustration?: ReactNode;
+  /** The buttons that lead on. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ title, message, icon, illustration, children }: Props): ReactElement {
+  return (
+    <YStack items="center" gap={12} py={40}>
+      {illustration}
+      {icon && (
+        <YStack width={72} height={72} items="center" justify="center" rounded="$pill" bg="$divider">
+          <Icon icon={icon} color="textSecondary" size={32} strokeWidth={1.75} />
+        </YStack>
+      )}
+      <MinchoText role="heading" aria-level={2} size="title" fontSize={20} text="center">
+        {title}
+      </MinchoText>
+      {message !== undefined && (
+        <BodyText size="footnote" lineHeight={21} secondary text="center">
+          {message}
+        </BodyText>
+      )}
+      <YStack width="100%" maxW={300} gap={12} pt={8}>
+        {children}
+      </YStack>
+    </YStack>
+  );
+}

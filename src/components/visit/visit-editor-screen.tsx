@@ -1,0 +1,3 @@
+export function VisitEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VisitList(_props: { shrineId: string }): null {
+  return null;
+}

@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Shrine } from '@/lib/catalog-types';
+import type { Notebook } from '@/lib/notebook';
+import { countProgress, type Progress } from '@/lib/progress';
+import type { ShrineRecord } from '@/lib/rows';
+import { useStores } from './use-app-context';
+
+/** Renders again only when the selected value differs in a shallow comparison. */
+export function useNotebook<Selected>(select: (notebook: Notebook) => Selected): Selected {
+  return useStore(
+    useStores().notebookStore,
+    useShallow((state) => select(state.notebook)),
+  );
+}
+
+export function useShrineRecord(shrineId: string): ShrineRecord | undefined {
+  return useNotebook((notebook) => notebook.records.get(shrineId));
+}
+
+export function useProgress(shrines: readonly Shrine[]): Progress {
+  return useNotebook((notebook) => countProgress(notebook.records, shrines));
+}

@@ -1,0 +1,32 @@
+import type { Notebook } from '@/lib/notebook';
+import { NOTEBOOK_LIMITS, type LimitedTable } from '@/lib/notebook-limits';
+import type { RowBatch } from '@/lib/rows';
+import type { SaveFailure } from '@/store/notebook-store';
+import { useStores } from './use-app-context';
+
+type BuildChanges = (notebook: Notebook, nowMs: number) => Partial<RowBatch>;
+
+const LIMIT_MESSAGES: Record<LimitedTable, string> = {
+  records: `神社の記録は${NOTEBOOK_LIMITS.records}件まで保存できます。`,
+  visits: `参拝日は削除したものを含めて${NOTEBOOK_LIMITS.visits}件まで保存できます。`,
+  photos: `写真は${NOTEBOOK_LIMITS.photos}枚まで保存できます。`,
+};
+
+export function describeSaveFailure(failure: SaveFailure): string {
+  return failure.cause === 'limit'
+    ? LIMIT_MESSAGES[failure.table]
+    : '保存できませんでした。端末の空き容量を確かめて、もう一度お試しください。';
+}
+
+/**
+ * Returns a function that builds changes from the current notebook and saves them in one write.
+ * That function returns the message to show when the save fails, and undefined when it succeeds.
+ */
+export function useSaveChanges(): (buildChanges: BuildChanges) => string | undefined {
+  const { notebookStore } = useStores();
+  return (buildChanges) => {
+    const { notebook, saveChanges } = notebookStore.getState();
+    const failure = saveChanges(buildChanges(notebook, Date.now()));
+    return failure && describeSaveFailure(failure);
+  };
+}

@@ -1,0 +1,20 @@
+import type { Files, PickedFile } from '@/services/files';
+
+export type FakeFiles = Files & {
+  sharedFiles: { fileName: string; text: string }[];
+  /** What the next `pickFile` resolves to. */
+  pickedFile?: PickedFile;
+};
+
+export function createFakeFiles(): FakeFiles {
+  return {
+    sharedFiles: [],
+    shareJson(fileName, text) {
+      this.sharedFiles.push({ fileName, text });
+      return Promise.resolve();
+    },
+    pickFile() {
+      return Promise.resolve(this.pickedFile);
+    },
+  };
+}
