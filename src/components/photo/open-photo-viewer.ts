@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openPhotoViewer(photoId: string): void {
+  router.push({ pathname: '/photos', params: { photoId } });
+}

@@ -1,0 +1,37 @@
+import { YStack } from '@tamagui/stacks';
+import { Image } from 'expo-image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/ui/icon';
+import { usePhotoUri } from '@/hooks/use-photo-uri';
+
+type Props = { photoId: string; size: number };
+
+/** A square crop, or a placeholder until the file arrives. The control around it carries the accessibility label. */
+export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
+  const uri = usePhotoUri(photoId);
+  return (
+    <YStack
+      aria-hidden
+      width={size}
+      height={size}
+      items="center"
+      justify="center"
+      rounded="$cell"
+      overflow="hidden"
+      bg="$divider"
+    >
+      {uri === undefined ? (
+        <Icon icon={CloudDownload} color="textSecondary" size={24} strokeWidth={1.75} />
+      ) : (
+        <Image
+          testID="photo-thumbnail"
+          alt=""
+          source={uri}
+          recyclingKey={photoId}
+          style={{ width: size, height: size }}
+        />
+      )}
+    </YStack>
+  );
+}
