@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
 from app import health
+from app.auth import deletion_page
 from app.auth import routes as auth_routes
 from app.events import routes as event_routes
 from app.photos import routes as photo_routes
@@ -33,4 +34,5 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api.include_router(auth_routes.router)
     api.include_router(event_routes.router)
     api.include_router(health.router)
+    api.include_router(deletion_page.router)
     return api

@@ -1,11 +1,8 @@
 """Operator commands: `python -m app.cli --help`."""
 
-import asyncio
 import json
 import logging.config
-from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
-from typing import TypeVar
 from uuid import UUID
 
 import click
@@ -14,25 +11,12 @@ import uvicorn
 from app.api import create_api
 from app.auth import accounts
 from app.config import DatabaseSettings, ServerSettings, StorageSettings, load_settings
-from app.database import Database, DatabaseUnavailableError
+from app.database import DatabaseUnavailableError, run_with_database
 from app.events.counters import get_current_day
 from app.events.report import build_usage_report
 from app.logs import LOG_CONFIG
 from app.main import UVICORN_OPTIONS
 from app.photos.storage import PhotoStorage
-
-Result = TypeVar("Result")
-
-
-def run_with_database(operation: Callable[[Database], Awaitable[Result]]) -> Result:
-    async def run_operation() -> Result:
-        async with Database(load_settings(DatabaseSettings).database_url) as database:
-            return await operation(database)
-
-    try:
-        return asyncio.run(run_operation())
-    except DatabaseUnavailableError as error:
-        raise click.ClickException(f"DATABASE_URL is unavailable: {error.__cause__}") from error
 
 
 @click.group()
@@ -72,7 +56,8 @@ def print_report(day: datetime | None, days: int) -> None:
     """Print crashes and screen views by screen. Days are in Japan time."""
     last_day = day.date() if day else get_current_day() - timedelta(days=1)
     first_day = last_day - timedelta(days=days - 1)
-    report = run_with_database(lambda database: build_usage_report(database, first_day, last_day))
+    database_url = load_settings(DatabaseSettings).database_url
+    report = run_with_database(database_url, build_usage_report, first_day, last_day)
     click.echo(f"{report.title}\n\n{report.body}")
 
 
@@ -80,7 +65,8 @@ def print_report(day: datetime | None, days: int) -> None:
 @click.confirmation_option(prompt="Sign every device out and make it upload its records again?")
 def reset_backups() -> None:
     """Give every account a new backupId and revoke every session."""
-    account_count = run_with_database(accounts.reset_backups)
+    database_url = load_settings(DatabaseSettings).database_url
+    account_count = run_with_database(database_url, accounts.reset_backups)
     click.echo(f"Revoked every session and reset {account_count} backup(s).")
 
 
@@ -88,15 +74,15 @@ def reset_backups() -> None:
 @click.argument("account_ids", nargs=-1, required=True, type=click.UUID)
 def delete_accounts(account_ids: tuple[UUID, ...]) -> None:
     """Delete the backups, photo files and sessions of ACCOUNT_IDS."""
-    storage = PhotoStorage(load_settings(StorageSettings).photo_directory)
+    settings = load_settings(StorageSettings)
+    storage = PhotoStorage(settings.photo_directory)
     logging.config.dictConfig(LOG_CONFIG)
-
-    async def delete_each_account(database: Database) -> None:
-        for account_id in account_ids:
-            await accounts.delete_account(database, storage, account_id)
-
-    run_with_database(delete_each_account)
+    for account_id in account_ids:
+        run_with_database(settings.database_url, accounts.delete_account, storage, account_id)
 
 
 if __name__ == "__main__":
-    cli()
+    try:
+        cli()
+    except DatabaseUnavailableError as error:
+        raise SystemExit(f"DATABASE_URL is unavailable: {error.__cause__!r}") from None

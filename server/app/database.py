@@ -1,6 +1,7 @@
-from collections.abc import AsyncIterator
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from typing import Self
+from typing import Concatenate, ParamSpec, Self, TypeVar
 
 import asyncpg
 from sqlalchemy import event
@@ -15,6 +16,9 @@ CONNECT_TIMEOUT_SECONDS = 5
 # SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57")
 CONNECT_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
 
 
 class DatabaseUnavailableError(Exception):
@@ -82,3 +86,18 @@ class Database:
             await connection.execution_options(isolation_level="READ COMMITTED")
             yield connection
             await connection.commit()
+
+
+def run_with_database(
+    url: str,
+    operation: Callable[Concatenate[Database, Parameters], Awaitable[Result]],
+    *args: Parameters.args,
+    **kwargs: Parameters.kwargs,
+) -> Result:
+    """Run `operation` from synchronous code, with a database that is closed afterwards."""
+
+    async def run_operation() -> Result:
+        async with Database(url) as database:
+            return await operation(database, *args, **kwargs)
+
+    return asyncio.run(run_operation())

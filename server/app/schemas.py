@@ -1,5 +1,20 @@
-from pydantic import BaseModel, ConfigDict
+from typing import Annotated, Any, TypeVar
+
+from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+
+Value = TypeVar("Value")
+
+
+def remove_null_option(schema: dict[str, Any]) -> None:
+    schema.update(schema.pop("anyOf")[0])
+
+
+# A field that is absent, never null, in responses and in the OpenAPI document.
+Omittable = Annotated[
+    Value | None,
+    Field(exclude_if=lambda value: value is None, json_schema_extra=remove_null_option),
+]
 
 
 class ApiModel(BaseModel):

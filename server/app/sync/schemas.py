@@ -5,9 +5,8 @@ from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StrictBool, StringConstraints, model_validator
-from pydantic.json_schema import SkipJsonSchema
 
-from app.schemas import ApiModel, ResponseModel
+from app.schemas import ApiModel, Omittable, ResponseModel
 
 MAX_PUSH_ROWS = 500
 MAX_NOTE_LENGTH = 500
@@ -15,10 +14,6 @@ MIN_VISIT_YEAR = 600
 
 Precision = Literal["day", "month", "year", "unknown"]
 PRECISION_BY_DATE_LENGTH: dict[int, Precision] = {0: "unknown", 4: "year", 7: "month", 10: "day"}
-
-
-def is_none(value: object) -> bool:
-    return value is None
 
 
 def validate_timestamp(value: str) -> str:
@@ -79,7 +74,7 @@ class ShrineRecord(ApiModel):
     seal: StrictBool
     wanted: StrictBool
     updated_at: Timestamp
-    flag_updated_at: FlagUpdatedAt | SkipJsonSchema[None] = None
+    flag_updated_at: Omittable[FlagUpdatedAt] = None
 
 
 class Visit(ApiModel):
@@ -87,9 +82,9 @@ class Visit(ApiModel):
 
     id: RowId
     shrine_id: ShrineId
-    date: VisitDate | SkipJsonSchema[None] = Field(default=None, exclude_if=is_none)
+    date: Omittable[VisitDate] = None
     precision: Precision
-    note: Note | SkipJsonSchema[None] = Field(default=None, exclude_if=is_none)
+    note: Omittable[Note] = None
     created_at: Timestamp
     updated_at: Timestamp
     deleted: StrictBool

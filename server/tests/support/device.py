@@ -3,6 +3,8 @@ import json
 from contextlib import contextmanager
 from uuid import uuid4
 
+import pytest
+from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
 from tests.support.rows import build_image, build_photo
@@ -22,6 +24,12 @@ def open_websocket(client):
 
 def receive_message(websocket, timeout=10):
     return json.loads(websocket.recv(timeout))
+
+
+def wait_for_close_code(websocket):
+    with pytest.raises(ConnectionClosed) as closed:
+        websocket.recv(timeout=10)
+    return closed.value.rcvd.code
 
 
 class Device:

@@ -11,7 +11,6 @@ import asyncpg
 import httpx
 import uvicorn
 
-from app.database import Database
 from app.main import UVICORN_OPTIONS
 from dev.databases import SERVER_DIRECTORY
 
@@ -77,9 +76,26 @@ def run_sql(database_url, statement, *arguments):
     return asyncio.run(fetch_rows())
 
 
-def call_with_database(database_url, operation, *arguments):
-    async def run_operation():
-        async with Database(database_url) as database:
-            return await operation(database, *arguments)
+@contextmanager
+def lock_account(database_url, account_id):
+    """Hold the account's row lock, which keeps a push in flight."""
+    with asyncio.Runner() as runner:
+        connection = runner.run(asyncpg.connect(database_url))
+        try:
+            runner.run(connection.execute("BEGIN"))
+            runner.run(
+                connection.execute("SELECT FROM accounts WHERE id = $1 FOR UPDATE", account_id)
+            )
+            yield
+        finally:
+            runner.run(connection.close())
 
-    return asyncio.run(run_operation())
+
+def wait_until_blocked(database_url):
+    """Wait until a backend waits for a lock, and return its process id."""
+    query = (
+        "SELECT pid FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    wait_until(lambda: run_sql(database_url, query))
+    return run_sql(database_url, query)[0][0]

@@ -1,21 +1,14 @@
 from contextlib import ExitStack
 
 import pytest
-from websockets.exceptions import ConnectionClosed
 
 from app.sync import live
 from dev.application import create_dev_app
-from tests.support.device import Device, open_websocket, receive_message
+from tests.support.device import Device, open_websocket, receive_message, wait_for_close_code
 from tests.support.rows import build_image, build_record
 from tests.support.servers import serve_app
 
 CHANGED = {"type": "changed"}
-
-
-def wait_for_close_code(websocket):
-    with pytest.raises(ConnectionClosed) as closed:
-        websocket.recv(timeout=10)
-    return closed.value.rcvd.code
 
 
 def assert_no_message(websocket):

@@ -1,0 +1,135 @@
+import json
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from tests.support.device import get_error
+from tests.support.rows import EARLIER, LATER, build_photo, build_record, build_visit
+
+INVALID_REQUEST = (422, "invalidRequest")
+MAX_PUSH_BYTES = 2 * 1024 * 1024
+
+
+def build_records(start, stop):
+    return [build_record(shrineId=f"shrine-{index}") for index in range(start, stop)]
+
+
+def add_records(device, count):
+    device.push(records=build_records(0, 500))
+    device.push(records=build_records(500, count))
+
+
+def add_live_photos(device):
+    for _ in range(2):
+        device.push(photos=[build_photo() for _ in range(500)])
+
+
+@pytest.fixture
+def add_tombstones(device, sql):
+    def insert_rows(table, count, extra_columns="", extra_values=""):
+        sql(
+            f"INSERT INTO {table} (account_id, id, shrine_id, created_at, updated_at, deleted,"
+            f" changed_at{extra_columns}) SELECT $1, gen_random_uuid(), 'kashima', $2, $2, true,"
+            f" to_timestamp(n){extra_values} FROM generate_series(1, $3) AS n",
+            device.account_id,
+            EARLIER,
+            count,
+        )
+
+    return insert_rows
+
+
+def test_500_rows_with_the_longest_notes_are_accepted(device):
+    rows = {"records": [], "visits": [build_visit(note="𠮷" * 500) for _ in range(500)]}
+
+    response = device.push_text(json.dumps(rows, ensure_ascii=False))
+
+    assert response.status_code == 204
+
+
+def test_501_rows_across_tables_are_refused(device):
+    response = device.try_push(records=build_records(0, 500), visits=[build_visit()])
+
+    assert get_error(response) == INVALID_REQUEST
+
+
+def test_body_at_the_size_limit_is_accepted(device):
+    assert device.push_text('{"records":[],"visits":[]}'.ljust(MAX_PUSH_BYTES)).status_code == 204
+
+
+def test_oversized_body_is_refused(device):
+    assert get_error(device.push_text(" " * (MAX_PUSH_BYTES + 1))) == (413, "bodyTooLarge")
+
+
+def test_oversized_chunked_body_is_refused(device):
+    chunks = (b" " * 65_536 for _ in range(33))
+
+    assert get_error(device.push_text(chunks)) == (413, "bodyTooLarge")
+
+
+@pytest.mark.parametrize(
+    ("table", "row"),
+    [("records", build_record()), ("visits", build_visit()), ("photos", build_photo())],
+)
+def test_duplicate_key_is_refused(device, table, row):
+    assert get_error(device.try_push(**{table: [row, row]})) == INVALID_REQUEST
+
+
+def test_record_limit_refuses_the_whole_batch(device):
+    add_records(device, 1_000)
+    cursor = device.pull()["cursor"]
+
+    response = device.try_push(records=[build_record()], visits=[build_visit()])
+
+    assert get_error(response) == (409, "recordLimitExceeded")
+    assert device.pull_rows(cursor) == []
+
+
+def test_update_is_accepted_at_the_record_limit(device):
+    add_records(device, 1_000)
+
+    response = device.try_push(records=[build_record(shrineId="shrine-0", updatedAt=LATER)])
+
+    assert response.status_code == 204
+
+
+def test_concurrent_pushes_cannot_pass_a_limit(device):
+    add_records(device, 999)
+
+    with ThreadPoolExecutor(5) as executor:
+        responses = executor.map(
+            lambda record: device.try_push(records=[record]), build_records(1_000, 1_005)
+        )
+
+    assert sorted(response.status_code for response in responses) == [204, 409, 409, 409, 409]
+
+
+def test_visit_limit_counts_tombstones(device, add_tombstones):
+    add_tombstones("visits", 49_999, ", precision", ", 'unknown'")
+    device.push(visits=[build_visit()])
+
+    response = device.try_push(records=[build_record()], visits=[build_visit()])
+
+    assert get_error(response) == (409, "visitLimitExceeded")
+    assert device.pull()["records"] == []
+
+
+def test_photo_limit_refuses_a_new_live_photo(device):
+    add_live_photos(device)
+
+    assert get_error(device.try_push(photos=[build_photo()])) == (409, "photoLimitExceeded")
+
+
+def test_deleting_a_photo_makes_room_for_another(device):
+    add_live_photos(device)
+    tombstone = {**device.pull()["photos"][0], "deleted": True}
+
+    assert device.try_push(photos=[build_photo(), tombstone]).status_code == 204
+
+
+def test_photo_tombstones_are_bounded(device, add_tombstones):
+    add_tombstones("photos", 50_000)
+
+    response = device.try_push(photos=[build_photo(deleted=True)])
+
+    assert get_error(response) == (409, "photoLimitExceeded")
