@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import type { JpegBytes, PhotoFiles } from '@/services/photo-files';
 
 export type FakePhotoFiles = PhotoFiles & {
@@ -7,6 +8,12 @@ export type FakePhotoFiles = PhotoFiles & {
   isFull: boolean;
 };
 
+// Memoized, because many sample photos share one byte array.
+const getDataUri = memoize((bytes: JpegBytes | undefined) => {
+  const binaryString = Array.from(bytes ?? [], (byte) => String.fromCharCode(byte)).join('');
+  return `data:image/jpeg;base64,${btoa(binaryString)}`;
+});
+
 /** Keeps the files in memory. */
 export function createFakePhotoFiles(files = new Map<string, JpegBytes>()): FakePhotoFiles {
   return {
@@ -14,10 +21,7 @@ export function createFakePhotoFiles(files = new Map<string, JpegBytes>()): Fake
     sharedIds: [],
     isFull: false,
     listIds: () => [...files.keys()],
-    getUri(photoId) {
-      const binaryString = Array.from(files.get(photoId) ?? [], (byte) => String.fromCharCode(byte)).join('');
-      return `data:image/jpeg;base64,${btoa(binaryString)}`;
-    },
+    getUri: (photoId) => getDataUri(files.get(photoId)),
     write(photoId, bytes) {
       if (this.isFull) return Promise.reject(new Error(`Cannot write photo ${photoId}: the fake disk is full.`));
       files.set(photoId, bytes);

@@ -2,10 +2,11 @@ import { YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 
-type Props = { photoId: string; size: number };
+type Props = { photoId: string; size: number | '100%' };
 
 /** A square crop, or a placeholder until the file arrives. The control around it carries the accessibility label. */
 export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
@@ -13,8 +14,9 @@ export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
   return (
     <YStack
       aria-hidden
+      position="relative"
       width={size}
-      height={size}
+      aspectRatio={1}
       items="center"
       justify="center"
       rounded="$cell"
@@ -24,12 +26,14 @@ export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
       {uri === undefined ? (
         <Icon icon={CloudDownload} color="textSecondary" size={24} strokeWidth={1.75} />
       ) : (
+        // The default disk cache would keep a copy of a deleted photo.
         <Image
           testID="photo-thumbnail"
           alt=""
           source={uri}
           recyclingKey={photoId}
-          style={{ width: size, height: size }}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
         />
       )}
     </YStack>

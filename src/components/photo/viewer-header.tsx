@@ -1,0 +1,41 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { openShrine } from '@/components/shrine/open-shrine';
+import { Icon } from '@/components/ui/icon';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Shrine } from '@/lib/catalog-types';
+import { formatProvinceAndPrefecture } from '@/lib/shrine-labels';
+import { VIEWER_BUTTON_SIZE, ViewerBar, ViewerButton } from './viewer-bar';
+
+type Props = { shrine: Shrine | undefined; onClose: () => void };
+
+export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
+  return (
+    <ViewerBar edge="top">
+      <ViewerButton label="閉じる" icon={X} onPress={onClose} />
+      {shrine && (
+        <Touchable
+          role="link"
+          label={shrine.nameJa}
+          style={{ flex: 1, marginRight: VIEWER_BUTTON_SIZE }}
+          onPress={() => openShrine(shrine.id)}
+        >
+          <YStack items="center">
+            <MinchoText size="rowTitle" text="center" color="$onPhotoBackdrop">
+              {shrine.nameJa}
+            </MinchoText>
+            <XStack items="center" gap={2} opacity={0.8}>
+              <BodyText shrink={1} size="footnote" fontSize={12} color="$onPhotoBackdrop">
+                {formatProvinceAndPrefecture(shrine)}
+              </BodyText>
+              <Icon icon={ChevronRight} color="onPhotoBackdrop" size={13} />
+            </XStack>
+          </YStack>
+        </Touchable>
+      )}
+    </ViewerBar>
+  );
+}

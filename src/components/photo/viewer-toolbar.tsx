@@ -1,0 +1,76 @@
+import { XStack } from '@tamagui/stacks';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { BodyText } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useServices } from '@/hooks/use-app-context';
+import { useConfirm } from '@/hooks/use-confirm';
+import { usePhotoUri } from '@/hooks/use-photo-uri';
+import { useSaveChanges } from '@/hooks/use-save-changes';
+import { deletePhoto } from '@/lib/photo-edits';
+import { ViewerBar, ViewerButton } from './viewer-bar';
+
+type Props = {
+  photoId: string;
+  index: number;
+  photoCount: number;
+  onIndexChange: (index: number) => void;
+  onDeleted: () => void;
+};
+
+export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDeleted }: Props): ReactElement {
+  const { photoFiles } = useServices();
+  const hasFile = usePhotoUri(photoId) !== undefined;
+  const confirm = useConfirm();
+  const saveChanges = useSaveChanges();
+
+  function sharePhoto(): void {
+    photoFiles.share(photoId).catch(() => showToast('共有できませんでした。もう一度お試しください。'));
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'この写真を削除しますか？',
+      message: 'バックアップやほかの端末からも削除され、元に戻せません。',
+      confirmLabel: '削除',
+    });
+    if (!isConfirmed) return;
+    const failureMessage = saveChanges((notebook, nowMs) => deletePhoto(notebook, photoId, nowMs));
+    showToast(failureMessage ?? '写真を削除しました');
+    if (failureMessage === undefined) onDeleted();
+  }
+
+  return (
+    <ViewerBar edge="bottom">
+      <ViewerButton label="写真を共有" icon={Share} disabled={!hasFile} onPress={sharePhoto} />
+      <XStack flex={1} items="center" justify="center">
+        <ViewerButton
+          label="前の写真"
+          icon={ChevronLeft}
+          disabled={index === 0}
+          onPress={() => onIndexChange(index - 1)}
+        />
+        <BodyText
+          aria-label={`${photoCount}枚中${index + 1}枚目`}
+          shrink={1}
+          minW={80}
+          text="center"
+          fontVariant={['tabular-nums']}
+          color="$onPhotoBackdrop"
+        >
+          {index + 1} / {photoCount}
+        </BodyText>
+        <ViewerButton
+          label="次の写真"
+          icon={ChevronRight}
+          disabled={index === photoCount - 1}
+          onPress={() => onIndexChange(index + 1)}
+        />
+      </XStack>
+      <ViewerButton label="写真を削除" icon={Trash} onPress={() => void confirmDeletion()} />
+    </ViewerBar>
+  );
+}

@@ -1,0 +1,24 @@
+import { SHRINES } from './catalog';
+import type { Shrine } from './catalog-types';
+import type { Notebook } from './notebook';
+import { groupPhotosByShrine } from './photo-edits';
+
+export type BookPhoto = { id: string; shrine: Shrine };
+
+/** Orders the live photos by shrine as in the catalogue, then oldest first. Unknown shrines are left out. */
+export function listBookPhotos(photos: Notebook['photos']): BookPhoto[] {
+  const groups = groupPhotosByShrine(photos);
+  return SHRINES.flatMap((shrine) => (groups.get(shrine.id) ?? []).map(({ id }) => ({ id, shrine })));
+}
+
+/** A selected photo, and the index that it had when it was selected. */
+export type PhotoSelection = { photoId: string | undefined; index: number };
+
+/**
+ * Returns the current index of the selected photo. After its deletion, that is the index of the next photo,
+ * or of the last one. Returns -1 when `photos` is empty or the selection never matched.
+ */
+export function resolvePhotoIndex(photos: readonly BookPhoto[], selection: PhotoSelection): number {
+  const index = photos.findIndex(({ id }) => id === selection.photoId);
+  return index >= 0 ? index : Math.min(selection.index, photos.length - 1);
+}
