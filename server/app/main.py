@@ -1,3 +1,4 @@
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -55,6 +56,8 @@ def create_app(
                 session_rate_limiter=AddressRateLimiter(settings.session_requests_per_minute),
                 event_rate_limiter=AddressRateLimiter(settings.event_requests_per_minute),
             )
+            # Full collections, which large pulls trigger, then skip the imported modules.
+            gc.freeze()
             logger.info("Worker started")
             yield {"resources": resources}
         logger.info("Worker stopped")

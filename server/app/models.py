@@ -2,19 +2,39 @@ from datetime import date, datetime
 from typing import Annotated, ClassVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, DateTime, ForeignKey, Index, MetaData, Text, Uuid, func
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    DateTime,
+    ForeignKey,
+    Index,
+    MetaData,
+    Text,
+    Uuid,
+    func,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 # Device timestamps are only compared and returned, so they stay in their fixed-width wire
 # format. The C collation orders that text by time.
 DeviceTimestamp = Annotated[str, mapped_column(Text(collation="C"))]
 TextUuid = Annotated[str, mapped_column(Uuid(as_uuid=False))]
+RowCount = Annotated[int, mapped_column(server_default="0")]
+
+# The greatest value of each counter of an account. Changing one needs a migration.
+ACCOUNT_LIMITS = {
+    "record_count": 1_000,
+    "visit_count": 50_000,
+    "photo_count": 50_000,
+    "live_photo_count": 1_000,
+}
 
 
 class Base(DeclarativeBase):
     metadata = MetaData(
         naming_convention={
             "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
             "fk": "fk_%(table_name)s_%(column_0_name)s",
             "pk": "pk_%(table_name)s",
         }
@@ -24,11 +44,20 @@ class Base(DeclarativeBase):
 
 class AccountRow(Base):
     __tablename__ = "accounts"
+    __table_args__ = tuple(
+        CheckConstraint(f"{counter} <= {limit}", name=counter)
+        for counter, limit in ACCOUNT_LIMITS.items()
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     backup_id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
     # No row of the account has a greater `changed_at`.
     last_changed_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    record_count: Mapped[RowCount]
+    # These two include tombstones.
+    visit_count: Mapped[RowCount]
+    photo_count: Mapped[RowCount]
+    live_photo_count: Mapped[RowCount]
 
 
 class SessionRow(Base):

@@ -10,7 +10,7 @@ from app.errors import ApiError, ErrorCode
 from app.models import PhotoRow
 from app.photos.jpeg import sanitize_jpeg
 from app.photos.storage import PhotoStorage
-from app.sync.changes import reserve_changes
+from app.sync.changes import LOCKED_ACCOUNT, NEXT_CHANGED_AT, build_write
 
 MAX_PHOTO_BYTES = 5 * 1024 * 1024
 
@@ -38,15 +38,19 @@ async def require_live_row(database: Database, account_id: UUID, photo_id: str) 
 
 async def announce_file(database: Database, account_id: UUID, photo_id: str) -> None:
     """Make the account's devices pull the row again, so that they fetch its file."""
-    async with database.begin() as connection:
-        changed_at = await reserve_changes(connection, account_id, row_count=1)
+    changed_row = (
+        update(PhotoRow)
+        .where(select(LOCKED_ACCOUNT).exists(), match_live_row(account_id, photo_id))
+        .values(changed_at=select(NEXT_CHANGED_AT).scalar_subquery())
+        .returning(PhotoRow.changed_at)
+        .cte("changed_row")
+    )
+    async with database.connect() as connection:
         result = await connection.execute(
-            update(PhotoRow)
-            .where(match_live_row(account_id, photo_id))
-            .values(changed_at=changed_at)
+            build_write(changed_row), {"locked_account_id": account_id}
         )
-        if result.rowcount == 0:
-            raise PhotoNotFoundError
+    if result.rowcount == 0:
+        raise PhotoNotFoundError
 
 
 async def store_photo(
@@ -63,7 +67,7 @@ async def store_photo(
     try:
         # Also on a repeated upload, because the first may have failed after writing the file.
         await announce_file(database, account_id, photo_id)
-    except ApiError:
+    except PhotoNotFoundError:
         # The row or the account was deleted during the upload.
         await storage.delete_file(account_id, photo_id)
         raise

@@ -10,21 +10,22 @@ from typing import Any
 from sqlalchemy import (
     ColumnCollection,
     ColumnElement,
-    DateTime,
+    Executable,
     Text,
-    Uuid,
     bindparam,
     case,
     cast,
     column,
     func,
+    literal_column,
     select,
+    true,
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 
-from app.models import PhotoRow, RecordRow, SyncedRow, VisitRow
-from app.sync.changes import CHANGE_STEP
+from app.models import AccountRow, PhotoRow, RecordRow, SyncedRow, VisitRow
+from app.sync.changes import LOCKED_ACCOUNT, NEXT_CHANGED_AT, build_write
 
 FLAGS = ("visited", "seal", "wanted")
 
@@ -59,10 +60,7 @@ def merge_photo(stored: Columns, incoming: Columns) -> dict[str, ColumnElement[b
 
 
 def build_upsert(model: type[SyncedRow], merge_rule: MergeRule) -> Insert:
-    """Return a statement with the parameters `account_id`, `first_changed_at` and `rows`.
-
-    `rows` is a JSON array of objects whose keys are column names.
-    """
+    """Return the upsert of the parameter `rows`, a JSON array of objects keyed by column name."""
     stored = model.__table__.columns
     pushed_columns = [each for each in stored if each.name not in ("account_id", "changed_at")]
     rows = (
@@ -72,12 +70,7 @@ def build_upsert(model: type[SyncedRow], merge_rule: MergeRule) -> Insert:
     )
     statement = insert(model).from_select(
         [stored.account_id, stored.changed_at, *pushed_columns],
-        select(
-            bindparam("account_id", type_=Uuid),
-            bindparam("first_changed_at", type_=DateTime(timezone=True))
-            + (func.row_number().over() - 1) * CHANGE_STEP,
-            rows,
-        ),
+        select(LOCKED_ACCOUNT.c.id, NEXT_CHANGED_AT, rows).join_from(LOCKED_ACCOUNT, rows, true()),
     )
     incoming = statement.excluded
     conditions = merge_rule(stored, incoming)
@@ -94,6 +87,18 @@ def build_upsert(model: type[SyncedRow], merge_rule: MergeRule) -> Insert:
     )
 
 
-UPSERT_RECORDS = build_upsert(RecordRow, merge_record)
-UPSERT_VISITS = build_upsert(VisitRow, merge_visit)
-UPSERT_PHOTOS = build_upsert(PhotoRow, merge_photo)
+def build_merge(model: type[SyncedRow], merge_rule: MergeRule, counter_name: str) -> Executable:
+    """Return the write that merges `rows` and adds the new ones to the account's counter."""
+    # PostgreSQL sets the system column xmax on a row that the upsert updated.
+    is_inserted = (literal_column("xmax") == literal_column("0")).label("is_inserted")
+    merged_rows = (
+        build_upsert(model, merge_rule).returning(model.changed_at, is_inserted).cte("merged_rows")
+    )
+    inserted_count = select(func.count()).where(merged_rows.c.is_inserted).scalar_subquery()
+    counter = AccountRow.__table__.columns[counter_name]
+    return build_write(merged_rows, **{counter_name: counter + inserted_count})
+
+
+MERGE_RECORDS = build_merge(RecordRow, merge_record, "record_count")
+MERGE_VISITS = build_merge(VisitRow, merge_visit, "visit_count")
+MERGE_PHOTOS = build_merge(PhotoRow, merge_photo, "photo_count")

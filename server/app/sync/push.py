@@ -3,9 +3,8 @@ from uuid import UUID
 from pydantic_core import to_json
 
 from app.database import Database
-from app.sync.changes import CHANGE_STEP, reserve_changes
-from app.sync.merge import UPSERT_PHOTOS, UPSERT_RECORDS, UPSERT_VISITS
-from app.sync.quotas import PHOTO_QUOTAS, RECORD_QUOTAS, VISIT_QUOTAS, enforce_quota
+from app.sync.merge import MERGE_PHOTOS, MERGE_RECORDS, MERGE_VISITS
+from app.sync.quotas import RECOUNT_LIVE_PHOTOS, convert_limit_violations
 from app.sync.schemas import PushRequest, ShrineRecord
 
 
@@ -24,28 +23,23 @@ def flatten_record(record: ShrineRecord) -> dict[str, object]:
 
 
 async def write_changes(database: Database, account_id: UUID, batch: PushRequest) -> None:
-    if batch.row_count == 0:
-        return
-    table_batches = (
-        (UPSERT_RECORDS, RECORD_QUOTAS, [flatten_record(record) for record in batch.records]),
-        (UPSERT_VISITS, VISIT_QUOTAS, batch.visits),
-        (UPSERT_PHOTOS, PHOTO_QUOTAS, batch.photos),
-    )
-    async with database.begin() as connection:
-        next_changed_at = await reserve_changes(connection, account_id, batch.row_count)
-        changed_row_count = 0
-        for upsert, quotas, rows in table_batches:
-            if not rows:
-                continue
-            parameters = {
-                "account_id": account_id,
-                "first_changed_at": next_changed_at,
-                "rows": to_json(rows, by_alias=False).decode(),
-            }
-            changed_row_count += (await connection.execute(upsert, parameters)).rowcount
-            next_changed_at += CHANGE_STEP * len(rows)
-            for quota in quotas:
-                await enforce_quota(connection, account_id, quota)
-        if changed_row_count == 0:
-            # A repeated push neither moves the cursor nor notifies.
-            await connection.rollback()
+    rows_by_merge = {
+        MERGE_RECORDS: [flatten_record(record) for record in batch.records],
+        MERGE_VISITS: batch.visits,
+        MERGE_PHOTOS: batch.photos,
+    }
+    account = {"locked_account_id": account_id}
+    statements = [
+        (merge, {**account, "rows": to_json(rows, by_alias=False).decode()})
+        for merge, rows in rows_by_merge.items()
+        if rows
+    ]
+    if batch.photos:
+        statements.append((RECOUNT_LIVE_PHOTOS, {**account}))
+
+    # A single statement is atomic without the round trips of BEGIN and COMMIT.
+    open_connection = database.begin if len(statements) > 1 else database.connect
+    with convert_limit_violations():
+        async with open_connection() as connection:
+            for statement, parameters in statements:
+                await connection.execute(statement, parameters)

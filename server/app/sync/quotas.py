@@ -1,49 +1,42 @@
-"""The number of rows that one account may hold."""
+"""The row limits of an account. CHECK constraints on its counters enforce them."""
 
-from dataclasses import dataclass
-from uuid import UUID
+from collections.abc import Iterator
+from contextlib import contextmanager
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from asyncpg import CheckViolationError
+from sqlalchemy import bindparam, func, select, update
+from sqlalchemy.exc import IntegrityError
 
 from app.errors import ApiError, ErrorCode
-from app.models import PhotoRow, RecordRow, SyncedRow, VisitRow
+from app.models import ACCOUNT_LIMITS, AccountRow, PhotoRow
 
+ERROR_CODES = {
+    "record_count": ErrorCode.RECORD_LIMIT_EXCEEDED,
+    "visit_count": ErrorCode.VISIT_LIMIT_EXCEEDED,
+    "photo_count": ErrorCode.PHOTO_LIMIT_EXCEEDED,
+    "live_photo_count": ErrorCode.PHOTO_LIMIT_EXCEEDED,
+}
 
-@dataclass(frozen=True)
-class Quota:
-    description: str
-    max_rows: int
-    error_code: ErrorCode
-    count_statement: Select[int]
-
-
-def build_count(model: type[SyncedRow], *conditions: ColumnElement[bool]) -> Select[int]:
-    return select(func.count()).where(model.account_id == bindparam("account_id"), *conditions)
-
-
-RECORD_QUOTAS = (Quota("records", 1_000, ErrorCode.RECORD_LIMIT_EXCEEDED, build_count(RecordRow)),)
-VISIT_QUOTAS = (
-    Quota(
-        "visits including tombstones", 50_000, ErrorCode.VISIT_LIMIT_EXCEEDED, build_count(VisitRow)
-    ),
-)
-PHOTO_QUOTAS = (
-    Quota(
-        "live photos",
-        1_000,
-        ErrorCode.PHOTO_LIMIT_EXCEEDED,
-        build_count(PhotoRow, ~PhotoRow.deleted),
-    ),
-    Quota(
-        "photos including tombstones", 50_000, ErrorCode.PHOTO_LIMIT_EXCEEDED, build_count(PhotoRow)
-    ),
+# An upsert can count its inserts, but cannot tell whether an updated photo was live before.
+RECOUNT_LIVE_PHOTOS = (
+    update(AccountRow)
+    .where(AccountRow.id == bindparam("locked_account_id"))
+    .values(
+        live_photo_count=select(func.count())
+        .where(PhotoRow.account_id == AccountRow.id, ~PhotoRow.deleted)
+        .scalar_subquery()
+    )
 )
 
 
-async def enforce_quota(connection: AsyncConnection, account_id: UUID, quota: Quota) -> None:
-    """Raise if the uncommitted rows exceed `quota`. Updates never raise a count, so they pass."""
-    result = await connection.execute(quota.count_statement, {"account_id": account_id})
-    if result.scalar_one() > quota.max_rows:
-        message = f"An account holds at most {quota.max_rows} {quota.description}."
-        raise ApiError(quota.error_code, message)
+@contextmanager
+def convert_limit_violations() -> Iterator[None]:
+    try:
+        yield
+    except IntegrityError as error:
+        violation = error.driver_exception
+        if not (isinstance(violation, CheckViolationError) and violation.table_name == "accounts"):
+            raise
+        counter = str(violation.constraint_name).removeprefix("ck_accounts_")
+        message = f"The account's {counter} would exceed {ACCOUNT_LIMITS[counter]}."
+        raise ApiError(ERROR_CODES[counter], message) from error

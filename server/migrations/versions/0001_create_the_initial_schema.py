@@ -20,6 +20,14 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("record_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("visit_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("photo_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("live_photo_count", sa.Integer(), server_default="0", nullable=False),
+        sa.CheckConstraint("live_photo_count <= 1000", name=op.f("ck_accounts_live_photo_count")),
+        sa.CheckConstraint("photo_count <= 50000", name=op.f("ck_accounts_photo_count")),
+        sa.CheckConstraint("record_count <= 1000", name=op.f("ck_accounts_record_count")),
+        sa.CheckConstraint("visit_count <= 50000", name=op.f("ck_accounts_visit_count")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
     )
     op.create_table(

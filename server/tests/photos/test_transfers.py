@@ -2,6 +2,7 @@ import errno
 import os
 import socket
 import tempfile
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
@@ -9,6 +10,7 @@ from app.photos import transfers
 from app.photos.transfers import MAX_PHOTO_BYTES
 from tests.support.device import get_error
 from tests.support.rows import LATER, build_image, build_photo
+from tests.support.servers import lock_account, wait_until_blocked
 
 JPEG = build_image()
 
@@ -104,6 +106,21 @@ def test_tombstone_during_the_upload_leaves_no_file(device, list_files, monkeypa
     monkeypatch.setattr(transfers, "sanitize_jpeg", push_tombstone)
 
     assert get_error(device.upload(photo, JPEG)) == (404, "photoNotFound")
+    assert list_files(device) == []
+
+
+def test_account_deletion_during_the_upload_leaves_no_file(device, list_files, database_url):
+    photo = device.add_photo_row()
+
+    with (
+        ThreadPoolExecutor(1) as executor,
+        lock_account(database_url, device.account_id) as execute,
+    ):
+        upload = executor.submit(device.upload, photo, JPEG)
+        wait_until_blocked(database_url)
+        execute(f"DELETE FROM accounts WHERE id = '{device.account_id}'; COMMIT")
+
+    assert get_error(upload.result()) == (404, "photoNotFound")
     assert list_files(device) == []
 
 

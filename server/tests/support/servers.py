@@ -78,7 +78,7 @@ def run_sql(database_url, statement, *arguments):
 
 @contextmanager
 def lock_account(database_url, account_id):
-    """Hold the account's row lock, which keeps a push in flight."""
+    """Hold the account's row lock, which keeps a write in flight. Yield an SQL runner."""
     with asyncio.Runner() as runner:
         connection = runner.run(asyncpg.connect(database_url))
         try:
@@ -86,7 +86,7 @@ def lock_account(database_url, account_id):
             runner.run(
                 connection.execute("SELECT FROM accounts WHERE id = $1 FOR UPDATE", account_id)
             )
-            yield
+            yield lambda statement: runner.run(connection.execute(statement))
         finally:
             runner.run(connection.close())
 

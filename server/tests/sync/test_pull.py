@@ -95,7 +95,8 @@ def test_concurrent_writers_never_make_a_paging_reader_miss_a_row(device, monkey
             shared_visit["updatedAt"] = f"2027-01-01T10:00:00.{version:03}Z"
             record = build_record(shrineId=f"shrine-{writer_index}-{version}")
             visit, photo = build_visit(), build_photo()
-            device.push(records=[record], visits=[visit, shared_visit], photos=[photo])
+            device.push(records=[record], photos=[photo])
+            device.push(visits=[visit, shared_visit])
             expected_rows += [record, visit, photo]
         return [*expected_rows, shared_visit]
 

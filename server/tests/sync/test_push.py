@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -32,6 +34,25 @@ def test_same_keys_in_another_account_overwrite_nothing(device, other_account):
     )
 
     assert device.pull_rows() == [record, visit, photo]
+
+
+def test_concurrent_writes_of_every_kind_all_succeed_and_are_counted(client, device, sql):
+    def write_rows(_index):
+        writer = Device(client, device.subject)
+        for _ in range(10):
+            writer.push(visits=[build_visit()])
+            writer.push(records=[build_record()], visits=[build_visit()])
+            writer.add_photo()
+
+    with ThreadPoolExecutor(8) as executor:
+        list(executor.map(write_rows, range(8)))
+
+    assert len(device.pull_rows()) == 1 + 160 + 80
+    assert sql(
+        "SELECT record_count, visit_count, photo_count, live_photo_count"
+        " FROM accounts WHERE id = $1",
+        device.account_id,
+    ) == [(1, 160, 80, 80)]
 
 
 def test_tombstone_loses_its_date_and_note(device):
