@@ -1,0 +1,23 @@
+import { REGIONS } from '@/lib/catalog';
+import type { Region } from '@/lib/catalog-types';
+
+function listTileCells({ tileRow, tileCol, tileRowSpan, tileColSpan }: Region) {
+  return Array.from(
+    { length: tileRowSpan * tileColSpan },
+    (_, index) => `${tileRow + Math.floor(index / tileColSpan)}:${tileCol + (index % tileColSpan)}`,
+  );
+}
+
+test('lists nine regions sorted by order', () => {
+  expect(REGIONS.map((region) => region.order)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
+});
+
+test('region ids are unique', () => {
+  expect(new Set(REGIONS.map((region) => region.id)).size).toBe(REGIONS.length);
+});
+
+test('region tiles do not overlap', () => {
+  const cells = REGIONS.flatMap(listTileCells);
+
+  expect(new Set(cells).size).toBe(cells.length);
+});
