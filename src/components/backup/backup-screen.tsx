@@ -1,3 +1,58 @@
-export function BackupScreen(): null {
-  return null;
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { Divider } from '@/components/ui/card';
+import { GroupedRow } from '@/components/ui/grouped-row';
+import { ScreenScrollView } from '@/components/ui/screen-layout';
+import { StatusBanner } from '@/components/ui/status-banner';
+import { useServices } from '@/hooks/use-app-context';
+import { useNotebook } from '@/hooks/use-notebook';
+import { useSyncState } from '@/hooks/use-sync-state';
+import type { Provider } from '@/services/backup/identity';
+import { SignedInRows, SignedOutRows } from './account-rows';
+import { BackupFacts } from './backup-facts';
+import { StatusCard } from './status-card';
+
+// The server holds no platform token, so only the user can withdraw the app's access.
+const REVOCATION_STEPS: Record<Provider, string> = {
+  apple: 'Appleとの連携は、iPhoneの「設定」で自分の名前を選び、「Appleでサインイン」から解除できます。',
+  google: 'Googleとの連携は、Googleアカウントの「サードパーティ製のアプリとサービス」から解除できます。',
+};
+
+export function BackupScreen(): ReactElement {
+  const provider = useServices().backup?.identity.provider;
+  const { status, hasAccountConflict, syncNow } = useSyncState((state) => state);
+  const [wasBackupDeleted, setWasBackupDeleted] = useState(false);
+  const hasBackup = useNotebook((notebook) => notebook.backup.backupId !== undefined);
+  const isSignedIn = status !== 'noAccount';
+
+  return (
+    <ScreenScrollView>
+      {provider && wasBackupDeleted && !hasBackup && (
+        <StatusBanner
+          tone="positive"
+          icon={CircleCheck}
+          title="バックアップを削除しました"
+          message={REVOCATION_STEPS[provider]}
+        />
+      )}
+      <StatusCard>
+        {isSignedIn && (
+          <>
+            <Divider />
+            <GroupedRow
+              icon={RefreshCw}
+              title="今すぐ同期"
+              isAction
+              disabled={status === 'syncing'}
+              onPress={syncNow}
+            />
+          </>
+        )}
+      </StatusCard>
+      {provider && <BackupFacts provider={provider} />}
+      {isSignedIn && <SignedInRows onBackupDeleted={() => setWasBackupDeleted(true)} />}
+      {!isSignedIn && !hasAccountConflict && <SignedOutRows />}
+    </ScreenScrollView>
+  );
 }

@@ -1,0 +1,46 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Merge from 'lucide-react-native/icons/merge';
+import type { ReactElement } from 'react';
+import { Divider, GroupedList } from '@/components/ui/card';
+import { GroupedRow } from '@/components/ui/grouped-row';
+import { showToast } from '@/components/ui/toast';
+import { useSyncState } from '@/hooks/use-sync-state';
+import type { SyncFailure } from '@/store/sync/sync-failure';
+import { describeSyncFailure } from './failure-messages';
+import { useEraseNotebook } from './use-erase-notebook';
+
+function showFailure(failure: SyncFailure | undefined): void {
+  if (failure) showToast(describeSyncFailure(failure));
+}
+
+/** The three ways on after signing in to another account than the notebook's. */
+export function AccountConflictChoice(): ReactElement {
+  const { mergeNotebook, signOut } = useSyncState(({ mergeNotebook, signOut }) => ({ mergeNotebook, signOut }));
+  const eraseNotebook = useEraseNotebook();
+  return (
+    <>
+      <Divider />
+      <GroupedList>
+        <GroupedRow
+          icon={Merge}
+          title="記録をひとつにまとめる"
+          description="今のアカウントに加えます"
+          onPress={() => showFailure(mergeNotebook())}
+        />
+        <GroupedRow
+          icon={Eraser}
+          title="端末の記録を消して始める"
+          description="今のアカウントの記録にします"
+          onPress={() => void eraseNotebook()}
+        />
+        <GroupedRow
+          icon={LogOut}
+          title="サインインをやめる"
+          description="記録はそのまま残ります"
+          onPress={() => void signOut().then(showFailure)}
+        />
+      </GroupedList>
+    </>
+  );
+}

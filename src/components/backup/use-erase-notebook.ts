@@ -1,0 +1,28 @@
+import { showToast } from '@/components/ui/toast';
+import { useStores } from '@/hooks/use-app-context';
+import { useConfirm } from '@/hooks/use-confirm';
+import { describeSyncFailure } from './failure-messages';
+
+const BACKUP_KEPT_MESSAGE = 'バックアップと書き出したファイルは消えません。';
+
+/** Returns a function that warns about unsent changes, asks for confirmation, and erases this device's records. */
+export function useEraseNotebook(): () => Promise<void> {
+  const { syncStore } = useStores();
+  const confirm = useConfirm();
+
+  return async () => {
+    const { pendingChanges, eraseNotebook } = syncStore.getState();
+    const warning =
+      pendingChanges > 0
+        ? `バックアップしていない変更が${pendingChanges}件あり、消すと元に戻せません。`
+        : 'バックアップにない記録は元に戻せません。';
+    const isConfirmed = await confirm({
+      title: 'この端末の記録と写真をすべて消しますか？',
+      message: warning + BACKUP_KEPT_MESSAGE,
+      confirmLabel: '消す',
+    });
+    if (!isConfirmed) return;
+    const failure = eraseNotebook();
+    showToast(failure ? describeSyncFailure(failure) : 'この端末の記録を消しました。');
+  };
+}

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudSync from 'lucide-react-native/icons/cloud-sync';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Users from 'lucide-react-native/icons/users';
+import type { Tone } from '@/components/ui/tone';
+import { useServices } from '@/hooks/use-app-context';
+import { useNotebook } from '@/hooks/use-notebook';
+import { useSyncState } from '@/hooks/use-sync-state';
+import { useToday } from '@/hooks/use-today';
+import { formatSyncTime } from '@/lib/sync/sync-time';
+import { describeSyncFailure } from './failure-messages';
+
+export type StatusAppearance = {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  /** Short lines under the title. */
+  details: string[];
+  /** A sentence that says what happens next. */
+  message?: string;
+};
+
+const APPEARANCES = {
+  idle: { icon: CloudCheck, tone: 'positive', title: 'バックアップ済み' },
+  syncing: { icon: CloudSync, tone: 'positive', title: '同期しています' },
+  offline: { icon: CloudOff, tone: 'neutral', title: 'オフラインです', message: 'つながると自動で同期します。' },
+  error: { icon: CloudAlert, tone: 'accent', title: '同期できません' },
+  noAccount: {
+    icon: CloudUpload,
+    tone: 'caution',
+    title: 'バックアップは未設定です',
+    details: ['この端末だけに保存中'],
+    message: 'サインインすると、機種変更や故障のときも記録と写真を引き継げます。',
+  },
+  paused: {
+    icon: CloudOff,
+    tone: 'caution',
+    title: 'バックアップは停止中です',
+    message: 'もう一度サインインすると再開します。記録はこの端末に残っています。',
+  },
+  accountConflict: {
+    icon: Users,
+    tone: 'caution',
+    title: '前回と違うアカウントです',
+    details: ['選ぶまで同期しません'],
+    message: 'この端末には、別のアカウントで使っていた記録があります。',
+  },
+  unavailable: {
+    icon: Smartphone,
+    tone: 'neutral',
+    title: 'この端末だけに保存中',
+    details: ['バックアップは使えません'],
+    message: '大切な記録は、ときどき書き出して保管してください。',
+  },
+} satisfies Record<string, Omit<StatusAppearance, 'details'> & Partial<StatusAppearance>>;
+
+export function useStatusAppearance(): StatusAppearance {
+  const { backup } = useServices();
+  const { status, pendingChanges, lastSyncAt, failure, hasAccountConflict } = useSyncState((state) => state);
+  const hasBackup = useNotebook((notebook) => notebook.backup.backupId !== undefined);
+  const today = useToday();
+
+  if (!backup) return APPEARANCES.unavailable;
+  if (hasAccountConflict) return APPEARANCES.accountConflict;
+  if (status === 'noAccount' && !hasBackup) return APPEARANCES.noAccount;
+
+  const details = [lastSyncAt ? `最終同期 ${formatSyncTime(lastSyncAt, today)}` : 'まだ同期していません'];
+  // A sync usually ends within a second, and a line that came and went would move the rows below it.
+  if (pendingChanges > 0 && status !== 'syncing') details.push(`未送信の変更 ${pendingChanges}件`);
+  if (pendingChanges > 0 && status === 'syncing') details[0] = `残り ${pendingChanges}件`;
+  return {
+    ...APPEARANCES[status === 'noAccount' ? 'paused' : status],
+    ...(failure && { message: describeSyncFailure(failure) }),
+    details,
+  };
+}
