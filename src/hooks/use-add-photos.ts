@@ -16,8 +16,8 @@ type AddPhotosControls = {
 };
 
 const PICK_FAILURE_MESSAGES: Record<PhotoSource, string> = {
-  camera: '撮影した写真を読み込めませんでした。もう一度お試しください。',
-  library: '選んだ写真を読み込めませんでした。別の写真でお試しください。',
+  camera: '写真を撮影できませんでした。\nもう一度お試しください。',
+  library: '写真を読み込めませんでした。\n別の写真でお試しください。',
 };
 
 /** Picks photos and saves them to `shrineId`, all or nothing. */

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import type { BookPhoto } from '@/lib/photo-order';
@@ -13,13 +13,13 @@ type Props = { photo: BookPhoto; isCurrent: boolean };
 
 export function PhotoPage({ photo, isCurrent }: Props): ReactElement {
   const uri = usePhotoUri(photo.id);
-  const frame = useSafeAreaFrame();
-  const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
+  const windowSize = useWindowDimensions();
+  const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
   const [hasLoadError, setHasLoadError] = useState(false);
 
   // The gallery bounds panning by this size, so it follows the photo once that has loaded.
   return (
-    <YStack aria-hidden={!isCurrent} {...fitContainer(aspectRatio, frame)}>
+    <YStack aria-hidden={!isCurrent} {...fitContainer(aspectRatio, windowSize)}>
       {uri === undefined ? (
         <ViewerMessage
           icon={CloudDownload}
@@ -31,7 +31,7 @@ export function PhotoPage({ photo, isCurrent }: Props): ReactElement {
       ) : (
         <Image
           accessible
-          alt={`${photo.shrine.nameJa}の御朱印`}
+          accessibilityLabel={`${photo.shrine.nameJa}の御朱印`}
           source={uri}
           contentFit="contain"
           cachePolicy="none"

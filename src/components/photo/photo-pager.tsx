@@ -7,6 +7,7 @@ import { PhotoPage } from './photo-page';
 
 const MOUNTED_PAGE_COUNT = 3;
 const PAGE_GAP = 16;
+const MAX_ZOOM_SCALE = 3;
 const DISMISS_DISTANCE = 120;
 
 type Props = {
@@ -53,7 +54,7 @@ export function PhotoPager({ photos, index, onIndexChange, onTap, onDismiss }: P
       renderItem={(photo, photoIndex) => <PhotoPage photo={photo} isCurrent={photoIndex === index} />}
       windowSize={MOUNTED_PAGE_COUNT}
       gap={PAGE_GAP}
-      maxScale={5}
+      maxScale={MAX_ZOOM_SCALE}
       tapOnEdgeToItem={false}
       onIndexChange={handleIndexChange}
       onTap={onTap}

@@ -29,7 +29,6 @@ export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
         // The default disk cache would keep a copy of a deleted photo.
         <Image
           testID="photo-thumbnail"
-          alt=""
           source={uri}
           recyclingKey={photoId}
           cachePolicy="memory"

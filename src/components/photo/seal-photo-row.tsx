@@ -56,12 +56,7 @@ function ThumbnailGrid({ photos }: { photos: SealPhoto[] }): ReactElement {
 function CameraDeniedBanner({ onSettingsOpened }: { onSettingsOpened: () => void }): ReactElement {
   const { links } = useServices();
   return (
-    <StatusBanner
-      tone="neutral"
-      icon={CameraOff}
-      title="カメラを使用できません"
-      message="端末の設定で、カメラの使用を許可してください。"
-    >
+    <StatusBanner icon={CameraOff} title="カメラを使用できません" message="端末の設定で許可してください。">
       <YStack items="flex-start" mb={-10}>
         <TextButton
           variant="plain"

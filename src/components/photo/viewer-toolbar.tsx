@@ -34,7 +34,7 @@ export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDel
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'この写真を削除しますか？',
-      message: 'バックアップやほかの端末からも削除され、元に戻せません。',
+      message: 'バックアップからも削除されます。\nこの操作は取り消せません。',
       confirmLabel: '削除',
     });
     if (!isConfirmed) return;

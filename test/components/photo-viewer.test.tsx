@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+import { createSampleUuid } from '../../dev/sample-notebooks';
+import { createJpegBytes } from '../fakes/photo-picker';
+import { createPhotoNotebook, repeatShrineId } from '../fixtures/photo-notebook';
+import { renderApp } from '../support/render-app';
+import { createTestServices } from '../support/test-services';
+
+const PHOTO_ID = createSampleUuid(0);
+
+/** Opens the first photo of `shrineIds`. By default that is 鹿島神宮, which is second in book order. */
+async function renderViewer({
+  shrineIds = ['hitachi-kashima', 'ryukyu-naminoue', 'ezo-hokkaido'],
+  hasFiles = true,
+} = {}) {
+  const notebook = createPhotoNotebook(shrineIds);
+  const services = createTestServices(notebook);
+  if (hasFiles) for (const photoId of notebook.photos.keys()) services.photoFiles.files.set(photoId, createJpegBytes());
+  const app = await renderApp(`/photos?photoId=${PHOTO_ID}`, { services });
+  await screen.findByRole('button', { name: '閉じる' });
+  return app;
+}
+
+function expectCurrentPhoto(shrineName: string, counter: string) {
+  expect(screen.getByRole('link', { name: shrineName })).toBeOnTheScreen();
+  expect(screen.getByText(counter)).toBeOnTheScreen();
+}
+
+describe('paging', () => {
+  test('starts at the requested photo', async () => {
+    await renderViewer();
+
+    expectCurrentPhoto('鹿島神宮', '2 / 3');
+  });
+
+  test.each([
+    ['次の写真', '波上宮', '3 / 3'],
+    ['前の写真', '北海道神宮', '1 / 3'],
+  ])('%s moves to %s, and is disabled at the end', async (buttonName, shrineName, counter) => {
+    const { press } = await renderViewer();
+
+    await press('button', buttonName);
+
+    expectCurrentPhoto(shrineName, counter);
+    expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+  });
+
+  test('mounts only the adjacent photo of 400', async () => {
+    await renderViewer({ shrineIds: repeatShrineId('hitachi-kashima', 400) });
+
+    expect(screen.getAllByLabelText('鹿島神宮の御朱印', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  test('an unknown photo id shows a message', async () => {
+    await renderViewer({ shrineIds: [] });
+
+    expect(screen.getByText('写真がありません')).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  test('shares the current photo', async () => {
+    const { press, services } = await renderViewer();
+    await press('button', '次の写真');
+
+    await press('button', '写真を共有');
+
+    expect(services.photoFiles.sharedIds).toEqual([createSampleUuid(1)]);
+  });
+
+  test('reports a failure', async () => {
+    const { press, services } = await renderViewer();
+    jest.spyOn(services.photoFiles, 'share').mockRejectedValue(new Error('Sharing is unavailable'));
+
+    await press('button', '写真を共有');
+
+    expect(await screen.findByText(/共有できませんでした/)).toBeOnTheScreen();
+  });
+
+  test('is disabled while the placeholder is shown', async () => {
+    await renderViewer({ hasFiles: false });
+
+    expect(screen.getByText('写真はまだ届いていません')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '写真を共有' })).toBeDisabled();
+  });
+});
+
+describe('deleting', () => {
+  async function deleteCurrentPhoto(app: Awaited<ReturnType<typeof renderViewer>>, answer = '削除') {
+    await app.press('button', '写真を削除');
+    await app.answerDialog(answer);
+  }
+
+  test('stores a tombstone and removes the file', async () => {
+    const app = await renderViewer();
+
+    await deleteCurrentPhoto(app);
+
+    expect(app.getStoredNotebook().photos.get(PHOTO_ID)?.deleted).toBe(true);
+    expect(app.services.photoFiles.listIds()).not.toContain(PHOTO_ID);
+  });
+
+  test('moves to the next photo', async () => {
+    await deleteCurrentPhoto(await renderViewer());
+
+    expectCurrentPhoto('波上宮', '2 / 2');
+  });
+
+  test('closes the viewer after the only photo', async () => {
+    await deleteCurrentPhoto(await renderViewer({ shrineIds: ['hitachi-kashima'] }));
+
+    expect(screen.queryByRole('button', { name: '閉じる' })).not.toBeOnTheScreen();
+  });
+
+  test('keeps the photo when the confirmation is cancelled', async () => {
+    const app = await renderViewer();
+
+    await deleteCurrentPhoto(app, 'キャンセル');
+
+    expect(app.getStoredNotebook().photos.get(PHOTO_ID)?.deleted).toBe(false);
+  });
+
+  test('keeps the file and reports the failure when the tombstone cannot be written', async () => {
+    const app = await renderViewer();
+    app.services.storage.isFull = true;
+
+    await deleteCurrentPhoto(app);
+
+    expect(await screen.findByText(/空き容量/)).toBeOnTheScreen();
+    expect(app.services.photoFiles.listIds()).toContain(PHOTO_ID);
+  });
+});
