@@ -1,4 +1,29 @@
-export type DatePickerProps = object;
-export function NativeDatePicker(): null {
-  return null;
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+/** Every date is a local day as `YYYY-MM-DD`. */
+export type DatePickerProps = {
+  value: string;
+  minimumDate: string;
+  maximumDate: string;
+  onChange: (date: string) => void;
+  accentColor: string;
+  /** Drawn instead of a calendar on Android, where the picker is a dialog. */
+  renderDialogButton: (openDialog: () => void) => ReactElement;
+};
+
+export function NativeDatePicker(props: DatePickerProps): ReactElement {
+  const { value, minimumDate, maximumDate, onChange, accentColor, renderDialogButton } = props;
+  const options = {
+    mode: 'date' as const,
+    // Noon stays on the same day across a daylight saving change.
+    value: dayjs(value).hour(12).toDate(),
+    minimumDate: dayjs(minimumDate).toDate(),
+    maximumDate: dayjs(maximumDate).endOf('day').toDate(),
+    onValueChange: (_event: unknown, date: Date) => onChange(dayjs(date).format('YYYY-MM-DD')),
+  };
+  if (Platform.OS === 'android') return renderDialogButton(() => DateTimePickerAndroid.open(options));
+  return <DateTimePicker {...options} display="inline" accentColor={accentColor} style={{ alignSelf: 'center' }} />;
 }

@@ -1,3 +1,73 @@
-export function VisitList(_props: { shrineId: string }): null {
-  return null;
+import { XStack, YStack } from '@tamagui/stacks';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { GroupedList } from '@/components/ui/card';
+import { GroupedRow } from '@/components/ui/grouped-row';
+import { Icon } from '@/components/ui/icon';
+import { Section } from '@/components/ui/section';
+import { BodyText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useNotebook } from '@/hooks/use-notebook';
+import { formatEraYear } from '@/lib/japanese-era';
+import type { Visit } from '@/lib/rows';
+import { getShrineVisits } from '@/lib/shrine-visits';
+import { formatDate } from '@/lib/visit-date';
+import { openVisitEditor } from './open-visit-editor';
+
+/** Keeps the guide within reach for someone who visits the same shrine every month. */
+const COLLAPSED_VISIT_COUNT = 5;
+
+export function VisitList({ shrineId }: { shrineId: string }): ReactElement {
+  const visits = useNotebook((notebook) => getShrineVisits(notebook.visits, shrineId));
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The button that expands the list takes one row, so it never replaces a single visit.
+  const isCollapsed = !isExpanded && visits.length > COLLAPSED_VISIT_COUNT + 1;
+  return (
+    <Section title="参拝日">
+      <GroupedList>
+        {(isCollapsed ? visits.slice(0, COLLAPSED_VISIT_COUNT) : visits).map((visit) => (
+          <VisitRow key={visit.id} visit={visit} />
+        ))}
+        {isCollapsed && (
+          <GroupedRow
+            isAction
+            icon={Ellipsis}
+            title={`${visits.length}件すべてを表示`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        <GroupedRow isAction icon={Plus} title="参拝日を追加" onPress={() => openVisitEditor(shrineId)} />
+      </GroupedList>
+    </Section>
+  );
+}
+
+function VisitRow({ visit: { id, shrineId, date, note } }: { visit: Visit }): ReactElement {
+  const dateLabel = date === undefined ? '日付未設定' : formatDate(date);
+  const eraYear = date === undefined ? '' : formatEraYear(date);
+  return (
+    <Touchable
+      label={[dateLabel, eraYear, note].filter(Boolean).join('、')}
+      onPress={() => openVisitEditor(shrineId, id)}
+    >
+      <XStack items="center" gap={12} minH={54} px="$cardPadding" py={10}>
+        <YStack flex={1}>
+          <XStack items="baseline" flexWrap="wrap" columnGap={8}>
+            <BodyText bold>{dateLabel}</BodyText>
+            <BodyText size="footnote" fontSize={12} secondary>
+              {eraYear}
+            </BodyText>
+          </XStack>
+          {note !== undefined && (
+            <BodyText size="footnote" secondary numberOfLines={3}>
+              {note}
+            </BodyText>
+          )}
+        </YStack>
+        <Icon icon={ChevronRight} color="unmarked" size={18} />
+      </XStack>
+    </Touchable>
+  );
 }

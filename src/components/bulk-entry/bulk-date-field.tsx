@@ -1,0 +1,73 @@
+import { YStack } from '@tamagui/stacks';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { BodyText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { DateSelector } from '@/components/visit/date-selector';
+import { DateTextField } from '@/components/visit/date-text-field';
+import { useDateField } from '@/hooks/use-date-field';
+import { NAME_INDENT } from './bulk-row-summary';
+
+type Props = {
+  /** Names the field for screen readers, such as 鹿島神宮の参拝日. */
+  label: string;
+  initialText: string;
+  /** Where the pickers start while the field is empty. Defaults to today. */
+  suggestedDate: string | undefined;
+  storedDates: readonly string[];
+  autoFocus: boolean;
+  onChangeText: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
+  onSubmit: (() => void) | undefined;
+};
+
+/** A typed date whose pickers open underneath it. */
+export function BulkDateField(props: Props): ReactElement {
+  const { label, initialText, suggestedDate, storedDates, onChangeText, ...textFieldProps } = props;
+  const field = useDateField(initialText, onChangeText);
+  const [isSelectorOpen, setIsSelectorOpen] = useState(false);
+
+  function toggleSelector(): void {
+    Keyboard.dismiss();
+    if (!isSelectorOpen && field.text === '') field.selectDate(suggestedDate ?? field.today);
+    setIsSelectorOpen(!isSelectorOpen);
+  }
+
+  return (
+    <YStack gap={10}>
+      <YStack pl={NAME_INDENT} gap={2}>
+        <DateTextField
+          field={field}
+          label={label}
+          placeholder="日付（西暦・和暦）"
+          fill="screenBackground"
+          enterKeyHint={textFieldProps.onSubmit ? 'next' : 'done'}
+          accessory={
+            <Touchable
+              label={`${label}をカレンダーで選ぶ`}
+              aria-expanded={isSelectorOpen}
+              style={{ alignItems: 'center' }}
+              onPress={toggleSelector}
+            >
+              <Icon icon={isSelectorOpen ? ChevronUp : Calendar} color="accent" size={19} />
+            </Touchable>
+          }
+          {...textFieldProps}
+        />
+        {field.date !== undefined && storedDates.includes(field.date) && (
+          <BodyText px={4} size="footnote" fontSize={12} secondary>
+            記録済みの日付は重複しません。
+          </BodyText>
+        )}
+      </YStack>
+      {isSelectorOpen && (
+        <YStack mx={-8}>
+          <DateSelector field={field} />
+        </YStack>
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,100 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { XStack, YStack } from '@tamagui/stacks';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import Stamp from 'lucide-react-native/icons/stamp';
+import type { Dispatch, ReactElement } from 'react';
+import { useNotebook, useShrineRecord } from '@/hooks/use-notebook';
+import { useToday } from '@/hooks/use-today';
+import type { DraftAction, DraftRow } from '@/lib/bulk-draft';
+import type { Shrine } from '@/lib/catalog-types';
+import { formatDateInput, parseDateInput } from '@/lib/date-input';
+import { getShrineVisits } from '@/lib/shrine-visits';
+import { BulkDateField } from './bulk-date-field';
+import { BulkRowSummary, NAME_INDENT } from './bulk-row-summary';
+import { OptionChip } from './option-chip';
+
+type Props = {
+  shrine: Shrine;
+  row: DraftRow | undefined;
+  defaultSeal: boolean;
+  /** The date that 「前と同じ日」 copies. */
+  previousDate: string | undefined;
+  dispatch: Dispatch<DraftAction>;
+  onFocusChange: (shrineId: string | undefined) => void;
+  /** Given while the list is filtered. Checking the row then focuses its date, and the return key calls this. */
+  onSubmit: (() => void) | undefined;
+};
+
+export function BulkRow(props: Props): ReactElement {
+  const { shrine, row, defaultSeal, previousDate, dispatch, onFocusChange, onSubmit } = props;
+  const { id: shrineId, nameJa } = shrine;
+  const today = useToday();
+  const record = useShrineRecord(shrineId);
+  const visits = useNotebook((notebook) => notebook.visits);
+  const storedDates = getShrineVisits(visits, shrineId).flatMap((visit) => visit.date ?? []);
+  // Reset on recycling, so a row that scrolls back into view does not take the focus again.
+  const [shouldFocusDate, setShouldFocusDate] = useRecyclingState(false, [shrineId]);
+  const lastDateText = row?.dates.at(-1)?.text ?? '';
+  const hasSeal = record?.seal || (row?.seal ?? defaultSeal);
+
+  function toggleRow(): void {
+    setShouldFocusDate(onSubmit !== undefined);
+    dispatch({ type: 'toggleRow', shrineId });
+  }
+
+  function addDate(): void {
+    setShouldFocusDate(true);
+    dispatch({ type: 'addDate', shrineId });
+  }
+
+  return (
+    <>
+      <BulkRowSummary
+        shrine={shrine}
+        flags={record}
+        storedDates={storedDates}
+        isChecked={row?.isChecked ?? false}
+        onPress={toggleRow}
+      />
+      {row?.isChecked && (
+        <YStack gap={6} px="$cardPadding" pb={8}>
+          {row.dates.map(({ key, text }, index) => (
+            <BulkDateField
+              key={key}
+              label={index === 0 ? `${nameJa}の参拝日` : `${nameJa}の${index + 1}件目の参拝日`}
+              initialText={text}
+              suggestedDate={previousDate}
+              storedDates={storedDates}
+              autoFocus={shouldFocusDate && index === row.dates.length - 1}
+              onChangeText={(nextText) => dispatch({ type: 'setDateText', shrineId, key, text: nextText })}
+              onFocusChange={(isFocused) => onFocusChange(isFocused ? shrineId : undefined)}
+              onSubmit={onSubmit}
+            />
+          ))}
+          <XStack flexWrap="wrap" columnGap={6} pl={NAME_INDENT} mt={-2}>
+            <OptionChip
+              title="御朱印"
+              label={`${nameJa}の御朱印`}
+              icon={Stamp}
+              isChecked={hasSeal}
+              disabled={record?.seal}
+              onPress={() => dispatch({ type: 'setSeal', shrineId, seal: !hasSeal })}
+            />
+            {lastDateText === '' && previousDate !== undefined && (
+              <OptionChip
+                title="前と同じ日"
+                label={`前と同じ日、${formatDateInput(previousDate)}`}
+                icon={Copy}
+                onPress={() => dispatch({ type: 'replaceLastDate', shrineId, text: formatDateInput(previousDate) })}
+              />
+            )}
+            {parseDateInput(lastDateText, today).date !== undefined && (
+              <OptionChip title="別の日" label={`${nameJa}に別の日を追加`} icon={Plus} onPress={addDate} />
+            )}
+          </XStack>
+        </YStack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '@/hooks/use-palette';
+import { FONT_SIZES, TOUCH_TARGET_SIZE } from '@/tamagui.config';
+import { Icon } from './icon';
+import { BodyText } from './text';
+
+/** Pass a constant `defaultValue`, never `value` or `maxLength`: both interrupt IME composition on iOS. */
+export function TextField({ style, ...props }: Omit<TextInputProps, 'value' | 'maxLength'>): ReactElement {
+  const { textPrimary, textSecondary, accent } = usePalette();
+  return (
+    <TextInput
+      placeholderTextColor={textSecondary}
+      selectionColor={accent}
+      style={[
+        { minHeight: TOUCH_TARGET_SIZE, padding: 0, fontSize: FONT_SIZES.body, color: textPrimary, outlineWidth: 0 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** Stands under its field. Screen readers announce it when it appears. */
+export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <XStack gap={6} px={4}>
+      <YStack pt={2}>
+        <Icon icon={CircleAlert} color="accent" size={15} />
+      </YStack>
+      <BodyText flex={1} size="footnote" bold color="$accent">
+        {message}
+      </BodyText>
+    </XStack>
+  );
+}

@@ -1,0 +1,96 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, type TextInputProps } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { BodyText } from '@/components/ui/text';
+import { FieldError, TextField } from '@/components/ui/text-field';
+import type { DateFieldState } from '@/hooks/use-date-field';
+import { formatDateReading } from '@/lib/date-reading';
+import type { ColorName } from '@/tamagui.config';
+
+const DATE_EXAMPLES = '例：令和元年5月3日、R1.5.3、2019/5';
+
+type Props = Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'enterKeyHint' | 'selectTextOnFocus'> & {
+  field: DateFieldState;
+  label: string;
+  fill: ColorName;
+  /** Drawn at the end of the field. */
+  accessory: ReactNode;
+  /** Shown even during typing, unlike the field's own refusal. */
+  errorMessage?: string;
+  /** Keeps the examples under an empty field that has no focus. */
+  hasPersistentHint?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
+  /** Called by the return key unless the text is refused. */
+  onSubmit?: () => void;
+};
+
+/** A typed date, with its reading or its refusal underneath. */
+export function DateTextField(props: Props): ReactElement {
+  const { field, label, fill, accessory, errorMessage, hasPersistentHint, onFocusChange, ...rest } = props;
+  const { onSubmit = () => Keyboard.dismiss(), autoFocus, ...inputProps } = rest;
+  // Half-typed text is usually refused, so its refusal waits until typing ends.
+  const [isTyping, setIsTyping] = useState(false);
+  const visibleError = errorMessage ?? (isTyping ? undefined : field.refusal?.message);
+  const hasHint = visibleError === undefined && field.date === undefined && (isTyping || hasPersistentHint);
+
+  return (
+    <YStack gap={6}>
+      <XStack
+        items="center"
+        pl={13}
+        rounded="$cell"
+        bg={`$${fill}`}
+        borderWidth={1}
+        borderColor={visibleError === undefined ? `$${fill}` : '$accent'}
+      >
+        <TextField
+          key={field.input.key}
+          aria-label={label}
+          defaultValue={field.input.defaultValue}
+          autoFocus={autoFocus && field.input.key === 0}
+          autoCapitalize="none"
+          autoComplete="off"
+          submitBehavior="submit"
+          style={{ flex: 1, minWidth: 0 }}
+          onChangeText={(text) => {
+            setIsTyping(true);
+            field.setTypedText(text);
+          }}
+          onFocus={() => {
+            setIsTyping(!field.refusal);
+            onFocusChange?.(true);
+          }}
+          onBlur={() => {
+            setIsTyping(false);
+            onFocusChange?.(false);
+          }}
+          onSubmitEditing={() => (field.refusal ? setIsTyping(false) : onSubmit())}
+          {...inputProps}
+        />
+        {accessory}
+      </XStack>
+      {visibleError !== undefined && <FieldError message={visibleError} />}
+      {field.date !== undefined && <DateReading reading={formatDateReading(field.date, field.text)} />}
+      {hasHint && (
+        <BodyText px={4} size="footnote" fontSize={12} secondary>
+          {DATE_EXAMPLES}
+        </BodyText>
+      )}
+    </YStack>
+  );
+}
+
+function DateReading({ reading }: { reading: string }): ReactElement {
+  return (
+    <XStack gap={6} px={4} aria-live="polite">
+      <YStack pt={2}>
+        <Icon icon={Check} color="visited" size={15} strokeWidth={2.5} />
+      </YStack>
+      <BodyText flex={1} size="footnote" fontWeight="600" color="$visited">
+        {reading}
+      </BodyText>
+    </XStack>
+  );
+}

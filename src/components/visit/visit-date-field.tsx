@@ -1,0 +1,33 @@
+import { YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { BodyText } from '@/components/ui/text';
+import { useDateField } from '@/hooks/use-date-field';
+import type { VisitFormValues } from '@/lib/visit-form';
+import { DateSelector } from './date-selector';
+import { DateTextField } from './date-text-field';
+
+export function VisitDateField({ control }: { control: Control<VisitFormValues> }): ReactElement {
+  const { field: formField, fieldState } = useController({ control, name: 'dateText' });
+  const field = useDateField(formField.value, formField.onChange);
+  return (
+    <YStack gap={10}>
+      <DateTextField
+        field={field}
+        label="参拝日（西暦・和暦で入力）"
+        placeholder="日付を入力"
+        fill="surface"
+        errorMessage={fieldState.error?.message}
+        enterKeyHint="done"
+        hasPersistentHint
+        selectTextOnFocus
+        accessory={
+          <BodyText px="$cardPadding" size="footnote" fontSize={12} secondary maxW="45%">
+            西暦・和暦で入力
+          </BodyText>
+        }
+      />
+      <DateSelector field={field} />
+    </YStack>
+  );
+}

@@ -1,0 +1,120 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { XStack, YStack } from '@tamagui/stacks';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { ProvinceMark } from '@/components/shrine/province-seal';
+import { FormLayout } from '@/components/ui/form-layout';
+import { StatusBanner } from '@/components/ui/status-banner';
+import { MinchoText } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { showToast } from '@/components/ui/toast';
+import { useServices } from '@/hooks/use-app-context';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useShrineRecord } from '@/hooks/use-notebook';
+import { useSaveChanges } from '@/hooks/use-save-changes';
+import { useToday } from '@/hooks/use-today';
+import type { Shrine } from '@/lib/catalog-types';
+import { formatDateInput, parseDateInput } from '@/lib/date-input';
+import { getShrineState } from '@/lib/flags';
+import type { Visit } from '@/lib/rows';
+import { formatProvinceStem } from '@/lib/shrine-labels';
+import { buildVisit, deleteVisit, saveVisit } from '@/lib/visit-edits';
+import { createVisitFormSchema, type VisitFormValues } from '@/lib/visit-form';
+import { SCREEN_PADDING } from '@/tamagui.config';
+import { VisitDateField } from './visit-date-field';
+import { VisitEditorHeader } from './visit-editor-header';
+import { VisitNoteField } from './visit-note-field';
+
+/** Without `visit` it adds a visit, dated today until the user changes it. */
+export function VisitEditor({ shrine, visit }: { shrine: Shrine; visit?: Visit }): ReactElement {
+  const { createUuid } = useServices();
+  const saveChanges = useSaveChanges();
+  const today = useToday();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const { control, handleSubmit } = useForm<VisitFormValues>({
+    defaultValues: { dateText: formatDateInput(visit ? visit.date : today), note: visit?.note ?? '' },
+    resolver: yupResolver(createVisitFormSchema(today)),
+  });
+  const { isDirty } = useFormState({ control });
+  const { isClosing, closeScreen } = useDiscardGuard(isDirty, '変更した日付やメモは保存されません。');
+
+  /** Reports whether the write succeeded. A failed write keeps the editor open. */
+  function saveAndClose(buildChanges: Parameters<typeof saveChanges>[0]): boolean {
+    const message = saveChanges(buildChanges);
+    setFailureMessage(message);
+    if (message === undefined) closeScreen();
+    return message === undefined;
+  }
+
+  function saveForm({ dateText, note }: VisitFormValues): void {
+    const { date } = parseDateInput(dateText, today);
+    const input = { id: visit?.id ?? createUuid(), shrineId: shrine.id, date, note };
+    saveAndClose((notebook, nowMs) => saveVisit(notebook, input, nowMs));
+  }
+
+  function scrollToError(errors: FieldErrors<VisitFormValues>): void {
+    if (errors.dateText) scrollViewRef.current?.scrollTo({ y: 0 });
+    else scrollViewRef.current?.scrollToEnd();
+  }
+
+  function restoreVisit(deletedVisit: Visit): void {
+    const message = saveChanges((notebook, nowMs) => ({ visits: [buildVisit(notebook, deletedVisit, nowMs)] }));
+    if (message !== undefined) showToast(message, { label: '再試行', onPress: () => restoreVisit(deletedVisit) });
+  }
+
+  function deleteWithUndo(deletedVisit: Visit): void {
+    if (!saveAndClose((notebook, nowMs) => deleteVisit(notebook, deletedVisit.id, nowMs))) return;
+    showToast('参拝日を削除しました', { label: '元に戻す', onPress: () => restoreVisit(deletedVisit) });
+  }
+
+  return (
+    <FormLayout
+      footer={
+        <>
+          {failureMessage !== undefined && <StatusBanner title={failureMessage} />}
+          <TextButton label="保存" disabled={isClosing} onPress={() => void handleSubmit(saveForm, scrollToError)()} />
+        </>
+      }
+    >
+      <VisitEditorHeader />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: 12, paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 }}
+        // The keyboard shrinks this view, which would leave the note below its bottom edge.
+        onLayout={() => isNoteFocused && scrollViewRef.current?.scrollToEnd()}
+      >
+        <ShrineHeading shrine={shrine} />
+        <VisitDateField control={control} />
+        <YStack pt={4}>
+          <VisitNoteField control={control} onFocusChange={setIsNoteFocused} />
+        </YStack>
+        {visit && (
+          <TextButton
+            variant="plain"
+            icon={Trash}
+            label="この参拝日を削除"
+            disabled={isClosing}
+            onPress={() => deleteWithUndo(visit)}
+          />
+        )}
+      </ScrollView>
+    </FormLayout>
+  );
+}
+
+function ShrineHeading({ shrine }: { shrine: Shrine }): ReactElement {
+  const state = getShrineState(useShrineRecord(shrine.id));
+  return (
+    <XStack items="center" gap={12} px={4}>
+      <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={state} size={40} />
+      <MinchoText flex={1} size="rowTitle" fontSize={19} lineHeight={26}>
+        {shrine.nameJa}
+      </MinchoText>
+    </XStack>
+  );
+}

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import { getToday } from '@/lib/visit-date';
+import { useServices } from './use-app-context';
+
+/** Returns the device's local date. It is read on every render, and when the app returns to the foreground. */
+export function useToday(): string {
+  return useSyncExternalStore(useServices().lifecycle.subscribe, getToday);
+}
