@@ -18,3 +18,11 @@ export function createFakeFiles(): FakeFiles {
     },
   };
 }
+
+export function createPickedFile(text: string): PickedFile {
+  return {
+    name: 'ichinomiya-20270111.json',
+    byteCount: Buffer.byteLength(text),
+    readText: () => Promise.resolve(text),
+  };
+}

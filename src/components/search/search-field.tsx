@@ -1,22 +1,22 @@
 import debounce from 'lodash-es/debounce';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SearchPill } from '@/components/ui/search-pill';
 import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/hooks/use-palette';
-import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
+import { FONT_SIZES, TOUCH_TARGET_SIZE } from '@/tamagui.config';
 
 export const SEARCH_DEBOUNCE_MS = 150;
 
 type Props = {
   placeholder: string;
-  /** Called `SEARCH_DEBOUNCE_MS` after the last keystroke, and at once when the field is cleared. */
+  /** Called `SEARCH_DEBOUNCE_MS` after the last keystroke, and at once on clear or submit. */
   onQueryChange: (query: string) => void;
   /** The accessibility label. Defaults to `placeholder`. */
   label?: string;
-  /** Read on mount only. To replace the text, remount the field with another `key`. */
+  /** Change it only together with `key`, which remounts the field. */
   defaultQuery?: string;
   autoFocus?: boolean;
 };
@@ -25,21 +25,21 @@ type Props = {
 export function SearchField({ placeholder, onQueryChange, label, defaultQuery = '', autoFocus }: Props): ReactElement {
   const palette = usePalette();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [initialText] = useState(defaultQuery);
-  const [text, setText] = useState(defaultQuery);
-  const reportQuery = useEffectEvent(onQueryChange);
+  const [hasText, setHasText] = useState(defaultQuery !== '');
+  const [scheduleCall] = useState(() => debounce((callback: () => void) => callback(), SEARCH_DEBOUNCE_MS));
 
-  useEffect(() => {
-    const reportAfterDelay = debounce(() => reportQuery(text), SEARCH_DEBOUNCE_MS);
-    reportAfterDelay();
-    return () => reportAfterDelay.cancel();
-  }, [text]);
+  useEffect(() => () => scheduleCall.cancel(), [scheduleCall]);
+
+  function handleTextChange(text: string): void {
+    setHasText(text !== '');
+    scheduleCall(() => onQueryChange(text));
+  }
 
   function clearText(): void {
     inputRef.current?.clear();
     inputRef.current?.focus();
-    setText('');
-    onQueryChange('');
+    handleTextChange('');
+    scheduleCall.flush();
   }
 
   return (
@@ -50,23 +50,17 @@ export function SearchField({ placeholder, onQueryChange, label, defaultQuery = 
         aria-label={label ?? placeholder}
         placeholder={placeholder}
         placeholderTextColor={palette.textSecondary}
-        selectionColor={palette.accent}
-        defaultValue={initialText}
+        selectionColor={Platform.OS === 'ios' ? palette.accent : undefined}
+        cursorColor={palette.accent}
+        defaultValue={defaultQuery}
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
-        onChangeText={setText}
-        style={{
-          flex: 1,
-          minWidth: 0,
-          minHeight: TOUCH_TARGET_SIZE,
-          padding: 0,
-          fontSize: 15,
-          color: palette.textPrimary,
-          outlineWidth: 0,
-        }}
+        onChangeText={handleTextChange}
+        onSubmitEditing={() => scheduleCall.flush()}
+        style={[styles.input, { color: palette.textPrimary }]}
       />
-      {text !== '' && (
+      {hasText && (
         <Touchable label="入力を消去" style={{ alignItems: 'center' }} onPress={clearText}>
           <Icon icon={X} color="textSecondary" size={18} />
         </Touchable>
@@ -74,3 +68,15 @@ export function SearchField({ placeholder, onQueryChange, label, defaultQuery = 
     </SearchPill>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: 0,
+    fontSize: FONT_SIZES.body,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,52 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { FlagIcons } from '@/components/shrine/flag-icons';
+import { GroupedList } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { FLAG_LABELS } from '@/lib/flags';
+import type { ShrineAdditions } from '@/lib/import-summary';
+import { FLAGS } from '@/lib/rows';
+
+/** What an import adds to each shrine. */
+export function AddedShrineList({ shrines }: { shrines: readonly ShrineAdditions[] }): ReactElement {
+  return (
+    <Section title={`内訳（${shrines.length}社）`}>
+      <GroupedList>
+        {shrines.map((additions) => (
+          <AddedShrineRow key={additions.shrine.id} {...additions} />
+        ))}
+      </GroupedList>
+    </Section>
+  );
+}
+
+function AddedShrineRow({ shrine, counts }: ShrineAdditions): ReactElement {
+  const flags = { visited: counts.visited > 0, seal: counts.seal > 0, wanted: counts.wanted > 0 };
+  const subtitle = [
+    shrine.oldProvince,
+    counts.addedVisits > 0 && `参拝日${counts.addedVisits}件`,
+    counts.updatedVisits > 0 && `更新${counts.updatedVisits}件`,
+  ]
+    .filter(Boolean)
+    .join('・');
+  const flagLabels = FLAGS.filter((flag) => flags[flag]).map((flag) => FLAG_LABELS[flag]);
+  return (
+    <XStack
+      accessible
+      aria-label={[shrine.nameJa, subtitle, ...flagLabels].join('、')}
+      items="center"
+      gap={12}
+      px="$cardPadding"
+      py={10}
+    >
+      <YStack flex={1}>
+        <MinchoText size="rowTitle">{shrine.nameJa}</MinchoText>
+        <BodyText size="footnote" fontSize={12} secondary>
+          {subtitle}
+        </BodyText>
+      </YStack>
+      <FlagIcons flags={flags} />
+    </XStack>
+  );
+}

@@ -1,0 +1,72 @@
+import { findShrine } from '@/lib/catalog';
+import { IMPORT_SIZE_LIMIT_MB, type ImportRefusal, type InvalidRowRefusal } from '@/lib/import-file';
+import type { ImportedField } from '@/lib/import-rows';
+import { NOTE_LENGTH_LIMIT } from '@/lib/note';
+import { EARLIEST_YEAR } from '@/lib/visit-date';
+
+export type RefusalText = { title: string; message: string };
+
+const CHOOSE_EXPORT = '「記録を書き出す」で作ったファイルを選んでください。';
+const EXPORT_AGAIN = '元の端末でもう一度書き出してください。';
+
+const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'invalidRow'>, RefusalText> = {
+  tooLarge: {
+    title: 'ファイルが大きすぎます',
+    message: `読み込めるのは${IMPORT_SIZE_LIMIT_MB}MBまでです。${CHOOSE_EXPORT}`,
+  },
+  unreadable: {
+    title: 'ファイルを開けません',
+    message: '書き出したJSONファイルを端末に保存してから、もう一度選んでください。',
+  },
+  empty: { title: 'ファイルが空です', message: EXPORT_AGAIN },
+  notJson: { title: 'UTF-8のJSONファイルではありません', message: CHOOSE_EXPORT },
+  malformed: {
+    title: 'ファイルが壊れています',
+    message: `途中で切れているか、JSONの書式が崩れています。${EXPORT_AGAIN}`,
+  },
+  encoding: { title: '文字化けしています', message: `文字コードをUTF-8にして保存し直すか、${EXPORT_AGAIN}` },
+  otherApp: {
+    title: 'いちのみちのファイルではありません',
+    message: `ほかのアプリのデータは読み込めません。${CHOOSE_EXPORT}`,
+  },
+  newerSchema: {
+    title: '新しい形式のファイルです',
+    message: 'アプリを最新版に更新してから、もう一度読み込んでください。',
+  },
+};
+
+const TABLE_LABELS = { records: '神社の記録', visits: '参拝の記録' };
+const KEY_LABELS = { ...TABLE_LABELS, schema: '形式の番号' };
+
+const FIELD_PROBLEMS: Record<ImportedField, string> = {
+  id: 'ID（id）がUUIDではありません',
+  shrineId: '神社のID（shrineId）が正しくありません',
+  visited: '参拝済み（visited）がtrueでもfalseでもありません',
+  seal: '御朱印（seal）がtrueでもfalseでもありません',
+  wanted: '行きたい（wanted）がtrueでもfalseでもありません',
+  deleted: '削除の印（deleted）がtrueでもfalseでもありません',
+  date: `参拝日（date）が、${EARLIEST_YEAR}年から今日までの「2019-05-03」の形の日付ではありません`,
+  precision: '日付の細かさ（precision）が参拝日と合いません',
+  note: `メモ（note）が${NOTE_LENGTH_LIMIT}文字以内の文章ではありません`,
+  createdAt: '作成日時（createdAt）が正しくありません',
+  updatedAt: '更新日時（updatedAt）が正しくありません',
+};
+
+function describeInvalidRow({ table, rowIndex, field, shrineId = '' }: InvalidRowRefusal): RefusalText {
+  const shrine = findShrine(shrineId);
+  const subject = shrine ? `${shrine.nameJa}の` : '';
+  const problem = field ? FIELD_PROBLEMS[field] : '記録の形になっていません';
+  return {
+    title: `${TABLE_LABELS[table]}の${rowIndex + 1}件目に誤りがあります`,
+    message: `${subject}${problem}。ファイルを直すか、${EXPORT_AGAIN}`,
+  };
+}
+
+export function describeImportRefusal(refusal: ImportRefusal): RefusalText {
+  if (refusal.cause === 'invalidRow') return describeInvalidRow(refusal);
+  if (refusal.cause !== 'invalidKey') return FILE_REFUSALS[refusal.cause];
+  return {
+    title: 'ファイルに必要な項目がありません',
+    message: `${KEY_LABELS[refusal.key]}（${refusal.key}）がないか、正しくありません。${EXPORT_AGAIN}`,
+  };
+}

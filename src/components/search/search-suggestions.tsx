@@ -1,0 +1,71 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Card, GroupedList } from '@/components/ui/card';
+import { useContentPadding } from '@/components/ui/screen-layout';
+import { Section } from '@/components/ui/section';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { REGIONS } from '@/lib/catalog';
+import type { Region } from '@/lib/catalog-types';
+import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search-suggestions';
+
+type Props = { onSelect: (query: string) => void };
+
+/** What the search screen offers before anything is typed. */
+export function SearchSuggestions({ onSelect }: Props): ReactElement {
+  const padding = useContentPadding();
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[padding, { paddingTop: 8, gap: 22 }]}
+    >
+      <Section title="祭神から探す">
+        <XStack flexWrap="wrap" gap={8}>
+          {SUGGESTED_DEITIES.map(({ name, reading }) => (
+            <Touchable
+              key={name}
+              label={`${name}、${reading}`}
+              style={{ flexGrow: 1, minWidth: '30%' }}
+              onPress={() => onSelect(name)}
+            >
+              <Card items="center" px={6} py={10}>
+                <MinchoText size="rowTitle">{name}</MinchoText>
+                <BodyText size="caption" secondary>
+                  {reading}
+                </BodyText>
+              </Card>
+            </Touchable>
+          ))}
+        </XStack>
+      </Section>
+      <Section title="旧国から探す">
+        <GroupedList>
+          {REGIONS.map((region) => (
+            <RegionProvinces key={region.id} region={region} onSelect={onSelect} />
+          ))}
+        </GroupedList>
+      </Section>
+    </ScrollView>
+  );
+}
+
+function RegionProvinces({ region, onSelect }: Props & { region: Region }): ReactElement {
+  return (
+    <XStack items="flex-start" gap={8} pl="$cardPadding" pr={8} py={5}>
+      <BodyText role="heading" aria-level={3} size="footnote" secondary minW={44} py={12}>
+        {region.nameJa}
+      </BodyText>
+      <XStack flex={1} flexWrap="wrap" columnGap={6}>
+        {listOldProvinces(region.id).map((oldProvince) => (
+          <Touchable key={oldProvince} label={oldProvince} onPress={() => onSelect(oldProvince)}>
+            <YStack px={12} py={6} rounded="$pill" bg="$screenBackground">
+              <MinchoText>{oldProvince}</MinchoText>
+            </YStack>
+          </Touchable>
+        ))}
+      </XStack>
+    </XStack>
+  );
+}

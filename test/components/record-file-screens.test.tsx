@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+import { IMPORT_SIZE_LIMIT_BYTES } from '@/lib/import-file';
+import type { PickedFile } from '@/services/files';
+import { createInProgressNotebook } from '../../dev/sample-notebooks';
+import { createPickedFile } from '../fakes/files';
+import sampleExport from '../fixtures/export-schema-1.json';
+import { renderApp } from '../support/render-app';
+
+const SAMPLE_TEXT = JSON.stringify(sampleExport);
+
+const createExportFile = (overrides: object) => createPickedFile(JSON.stringify({ ...sampleExport, ...overrides }));
+
+describe('export', () => {
+  const renderExportScreen = () => renderApp('/export', { notebook: createInProgressNotebook() });
+
+  test('shows the counts, and that photos are not included', async () => {
+    await renderExportScreen();
+
+    expect(await screen.findByLabelText('参拝済み 38社')).toBeOnTheScreen();
+    expect(screen.getByLabelText('参拝日とメモ 7件')).toBeOnTheScreen();
+    expect(screen.getByText('御朱印の写真は含まれません')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [new Date(2027, 0, 1, 0, 30), 'ichinomiya-20270101.json'],
+    [new Date(2026, 11, 31, 23, 30), 'ichinomiya-20261231.json'],
+  ])('at %s the file is named after the local date, %s', async (now, expectedFileName) => {
+    const { services, press } = await renderExportScreen();
+    jest.setSystemTime(now);
+
+    await press('button', 'ファイルに書き出す');
+
+    expect(services.files.sharedFiles[0]?.fileName).toBe(expectedFileName);
+  });
+
+  test('a failure is shown', async () => {
+    const { services, press } = await renderExportScreen();
+    jest.spyOn(services.files, 'shareJson').mockRejectedValue(new Error('No space left on device.'));
+
+    await press('button', 'ファイルに書き出す');
+
+    expect(await screen.findByText('書き出せませんでした')).toBeOnTheScreen();
+  });
+
+  test('an empty notebook has nothing to export', async () => {
+    await renderApp('/export');
+
+    expect(await screen.findByText('書き出す記録がありません')).toBeOnTheScreen();
+  });
+});
+
+describe('import', () => {
+  async function chooseFile(file: PickedFile | undefined) {
+    const app = await renderApp('/import');
+    app.services.files.pickedFile = file;
+    await app.press('button', 'ファイルを選ぶ');
+    return app;
+  }
+
+  test('the preview shows what will be added and saves nothing', async () => {
+    const { getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+
+    expect(await screen.findByLabelText('参拝済み 2社')).toBeOnTheScreen();
+    expect(screen.getByLabelText('鹿島神宮、常陸国・参拝日2件、参拝済み、御朱印')).toBeOnTheScreen();
+    expect(getStoredNotebook().records.size).toBe(0);
+  });
+
+  test('confirming saves every row and queues it for sync, in one write', async () => {
+    const { services, press, getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+    const writeCount = services.storage.writeCount;
+
+    await press('button', 'この内容を読み込む');
+
+    const { queue } = getStoredNotebook();
+    expect(screen.getByText('記録を読み込みました')).toBeOnTheScreen();
+    expect([queue.records.size, queue.visits.size]).toEqual([3, 4]);
+    expect(services.storage.writeCount).toBe(writeCount + 1);
+  });
+
+  test('importing 3 records and 2 visits twice leaves 3 and 2', async () => {
+    const { press, getStoredNotebook } = await chooseFile(createExportFile({ visits: sampleExport.visits.slice(2) }));
+    await press('button', 'この内容を読み込む');
+
+    await press('button', '別のファイルを選ぶ');
+
+    const { records, visits } = getStoredNotebook();
+    expect(await screen.findByText('追加する記録はありません')).toBeOnTheScreen();
+    expect([records.size, visits.size]).toEqual([3, 2]);
+  });
+
+  test('a failed write is shown, and can be retried', async () => {
+    const { services, press, getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+    services.storage.isFull = true;
+    await press('button', 'この内容を読み込む');
+    expect(screen.getByText(/保存できませんでした/)).toBeOnTheScreen();
+
+    services.storage.isFull = false;
+    await press('button', 'この内容を読み込む');
+
+    expect(getStoredNotebook().records.size).toBe(3);
+  });
+
+  test('cancelling the picker leaves the button enabled', async () => {
+    await chooseFile(undefined);
+
+    expect(screen.getByRole('button', { name: 'ファイルを選ぶ' })).toBeEnabled();
+  });
+
+  const tooManyRecords = Array.from({ length: 501 }, (_, index) => ({
+    ...sampleExport.records[0],
+    shrineId: `shrine-${index}`,
+  }));
+  const invalidVisits = [{ ...sampleExport.visits[0], date: '2019-02-30' }];
+
+  test.each([
+    [/20MBまで/, { ...createPickedFile(SAMPLE_TEXT), byteCount: IMPORT_SIZE_LIMIT_BYTES + 1 }],
+    [/途中で切れている/, createPickedFile(SAMPLE_TEXT.slice(0, -20))],
+    [/ほかのアプリのデータ/, createExportFile({ app: 'another-app' })],
+    [/アプリを最新版に/, createExportFile({ schema: 2 })],
+    [/参拝の記録（visits）がない/, createExportFile({ visits: undefined })],
+    [/鹿島神宮の参拝日（date）/, createExportFile({ visits: invalidVisits })],
+    [/500件まで/, createExportFile({ records: tooManyRecords })],
+  ])('a refusal says %s and changes nothing', async (expectedMessage, file) => {
+    const { getStoredNotebook } = await chooseFile(file);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(getStoredNotebook().records.size).toBe(0);
+  });
+});
