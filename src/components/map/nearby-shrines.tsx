@@ -1,4 +1,22 @@
+import type { ReactElement } from 'react';
+import { ShrineRow } from '@/components/shrine/shrine-row';
+import { GroupedList } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
 import type { Shrine } from '@/lib/catalog-types';
-export function NearbyShrines(_props: { shrine: Shrine }): null {
-  return null;
+import { findNearbyShrines, formatDistance } from '@/lib/nearby-shrines';
+
+export function NearbyShrines({ shrine }: { shrine: Shrine }): ReactElement {
+  return (
+    <Section title="近くの一の宮">
+      <GroupedList>
+        {findNearbyShrines(shrine).map(({ shrine: nearbyShrine, distanceKm }) => (
+          <ShrineRow
+            key={nearbyShrine.id}
+            shrine={nearbyShrine}
+            subtitle={`直線で${formatDistance(distanceKm)}・${nearbyShrine.prefecture}`}
+          />
+        ))}
+      </GroupedList>
+    </Section>
+  );
 }

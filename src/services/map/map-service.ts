@@ -1,1 +1,48 @@
-export type MapService = object;
+import type { ComponentType, Ref } from 'react';
+import type { LatLng } from '@/lib/catalog-types';
+import type { Camera, Insets, Size } from '@/lib/map-camera';
+import type { PinSize } from '@/lib/pin-layout';
+import type { ColorScheme } from '@/tamagui.config';
+import type { PinKind } from './pin-drawing';
+
+export type MapPin = {
+  id: string;
+  position: LatLng;
+  kind: PinKind;
+  size: PinSize;
+  /** The distance to the nearest other pin, in points. */
+  clearance: number;
+  /** Written beside the pin by a view that has no place names of its own. */
+  name: string;
+  accessibilityLabel: string;
+};
+
+export type MapHandle = { moveCamera: (camera: Camera) => void };
+
+/** What every map view takes, with or without tiles. */
+export type MapViewProps = {
+  ref?: Ref<MapHandle>;
+  viewport: Size;
+  /** The edges of `viewport` that controls cover. */
+  coveredInsets?: Insets;
+  initialCamera: Camera;
+  pins: readonly MapPin[];
+  /** Defined only while location permission is granted. */
+  currentPosition?: LatLng;
+  /** Without it the view is a still picture, with no gestures and no pressable pins. */
+  onPinPress?: (pinId: string) => void;
+  /** Called when the camera comes to rest. */
+  onCameraChange?: (camera: Camera) => void;
+};
+
+export type TileMapProps = MapViewProps & {
+  colorScheme: ColorScheme;
+  /** May follow `onTilesError`, when the tiles arrive late. */
+  onTilesLoad: () => void;
+  onTilesError: () => void;
+};
+
+export type MapService = {
+  /** The tile source, as a view. Null in a build that has none. */
+  TileMap: ComponentType<TileMapProps> | null;
+};

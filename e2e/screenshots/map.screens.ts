@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import regions from '../../assets/data/regions.json';
+import { captureScreen } from './capture-screen';
+
+const SHEET_ANIMATION_MS = 700;
+
+async function pressLocateButton(page: Page): Promise<void> {
+  await page.getByRole('button', { name: '現在地を表示' }).click();
+}
+
+async function expandSheet(page: Page): Promise<void> {
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.getByRole('heading', { level: 1 }).hover();
+  await page.mouse.down();
+  await page.mouse.move(160, 100, { steps: 8 });
+  await page.mouse.up();
+}
+
+for (const { id } of regions) captureScreen(`map-${id}`, `/regions/${id}?scenario=in-progress`);
+
+captureScreen('map-national', '/map?scenario=in-progress');
+captureScreen('map-national-empty', '/map?scenario=empty');
+captureScreen('map-national-complete', '/map?scenario=complete');
+captureScreen('map-national-list', '/map?scenario=in-progress', expandSheet);
+captureScreen('map-national-zoomed', '/map?scenario=in-progress', (page) =>
+  page.getByRole('button', { name: '周辺を拡大：賀茂別雷神社' }).press('Enter'),
+);
+captureScreen('map-filtered', '/regions/kinki?scenario=in-progress', (page) =>
+  page.getByRole('radio', { name: '未参拝' }).click(),
+);
+captureScreen('map-filtered-empty', '/regions/kinki?scenario=complete', (page) =>
+  page.getByRole('radio', { name: '未参拝' }).click(),
+);
+
+captureScreen('map-offline', '/regions/chubu?scenario=offline');
+captureScreen('map-tile-error', '/map?scenario=tile-error');
+captureScreen('map-unknown-region', '/regions/atlantis?scenario=empty');
+
+captureScreen('map-position', '/regions/kanto?scenario=in-progress', pressLocateButton);
+captureScreen('map-location-denied', '/regions/kanto?scenario=location-denied', pressLocateButton);
+captureScreen('map-location-off', '/regions/kanto?scenario=in-progress&location=services-off', pressLocateButton);
+captureScreen('map-location-no-fix', '/regions/kanto?scenario=offline&location=no-fix', pressLocateButton);

@@ -1,0 +1,105 @@
+// Writes assets/map: the coastline and the pin images. Run it with `npx tsx scripts/generate-map-assets.ts`.
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { feature } from 'topojson-client';
+import type { GeometryCollection, Topology } from 'topojson-specification';
+import clamp from 'lodash-es/clamp';
+import type { LatLng } from '@/lib/catalog-types';
+import { projectPosition, type Point } from '@/lib/map-camera';
+import { PIN_DIAMETERS, type PinSize } from '@/lib/pin-layout';
+import { drawPin, PIN_APPEARANCES, type PinKind } from '@/services/map/pin-drawing';
+import { PALETTES } from '@/tamagui.config';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets/map');
+const PIN_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'pins');
+const PIXEL_RATIOS = [1, 2, 3];
+const SVG_DPI = 72;
+
+type Bounds = { west: number; east: number; south: number; north: number };
+
+const CLIP_BOUNDS: Bounds = { west: 104, east: 166, south: 8, north: 58 };
+/** Japan, from the Sakishima Islands to Hokkaido. Other coasts appear only at the national scale. */
+const DETAIL_BOUNDS: Bounds[] = [
+  { west: 122.8, east: 132, south: 24, north: 32 },
+  { west: 128.4, east: 143, south: 30, north: 35.6 },
+  { west: 132, east: 149, south: 35.6, north: 45.7 },
+];
+
+/** Path units per degree of longitude. One unit is about 180 m. */
+const PATH_SCALE = 500;
+/** The shortest segment that is kept, in path units. */
+const DETAILED_SEGMENT_LENGTH = 2;
+const COARSE_SEGMENT_LENGTH = 60;
+
+function isWithinBounds({ lat, lng }: LatLng, { west, east, south, north }: Bounds): boolean {
+  return lng > west && lng < east && lat > south && lat < north;
+}
+
+async function readLandRings(): Promise<LatLng[][]> {
+  const json = await readFile(require.resolve('world-atlas/land-10m.json'), 'utf8');
+  const topology = JSON.parse(json) as Topology<{ land: GeometryCollection }>;
+  return feature(topology, topology.objects.land)
+    .features.flatMap(({ geometry }) => (geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : []))
+    .map((ring) => ring.map(([lng = 0, lat = 0]) => ({ lat, lng })))
+    .filter((ring) => ring.some((position) => isWithinBounds(position, CLIP_BOUNDS)));
+}
+
+/** Clamps `ring` to `CLIP_BOUNDS`, projects it to whole path units, and drops points that are close together. */
+function simplifyRing(ring: LatLng[]): Point[] {
+  const { west, east, south, north } = CLIP_BOUNDS;
+  const points: Point[] = [];
+  for (const position of ring) {
+    const clampedPosition = { lat: clamp(position.lat, south, north), lng: clamp(position.lng, west, east) };
+    const { x, y } = projectPosition(clampedPosition, PATH_SCALE);
+    const isDetailed = DETAIL_BOUNDS.some((bounds) => isWithinBounds(position, bounds));
+    const previous = points.at(-1);
+    const segmentLength = previous ? Math.hypot(x - previous.x, y - previous.y) : Infinity;
+    if (segmentLength >= (isDetailed ? DETAILED_SEGMENT_LENGTH : COARSE_SEGMENT_LENGTH)) {
+      points.push({ x: Math.round(x), y: Math.round(y) });
+    }
+  }
+  return points;
+}
+
+/** Returns a closed subpath. After `M` and the first point, each pair is relative to the previous point. */
+function formatSubpath(points: Point[]): string {
+  const [start, ...offsets] = points.map(({ x, y }, index) => {
+    const previous = points[index - 1] ?? { x: 0, y: 0 };
+    return `${x - previous.x} ${y - previous.y}`;
+  });
+  return `M${start}l${offsets.join(' ')}z`.replaceAll(' -', '-');
+}
+
+async function writeCoastline(): Promise<void> {
+  const rings = (await readLandRings()).map(simplifyRing).filter((points) => points.length > 3);
+  const coastline = { scale: PATH_SCALE, path: rings.map(formatSubpath).join('') };
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'coastline.json'), `${JSON.stringify(coastline)}\n`);
+}
+
+async function writePinImage(name: string, svg: string): Promise<void> {
+  for (const ratio of PIXEL_RATIOS) {
+    const fileName = ratio === 1 ? `${name}.png` : `${name}@${ratio}x.png`;
+    await sharp(Buffer.from(svg), { density: SVG_DPI * ratio }).toFile(path.join(PIN_DIRECTORY, fileName));
+  }
+}
+
+/** Writes one image for each colour scheme, size and kind, and the module that lists them for the bundler. */
+async function writePinImages(): Promise<void> {
+  await rm(PIN_DIRECTORY, { recursive: true, force: true });
+  await mkdir(PIN_DIRECTORY, { recursive: true });
+  const entries: string[] = [];
+  for (const [colorScheme, palette] of Object.entries(PALETTES)) {
+    for (const size of Object.keys(PIN_DIAMETERS) as PinSize[]) {
+      for (const kind of Object.keys(PIN_APPEARANCES) as PinKind[]) {
+        const name = `${colorScheme}-${size}-${kind}`;
+        await writePinImage(name, drawPin(kind, size, palette));
+        entries.push(`  '${name}': require('./pins/${name}.png') as number,`);
+      }
+    }
+  }
+  const lines = ['// Generated by scripts/generate-map-assets.ts.', 'export const PIN_IMAGES = {', ...entries, '};\n'];
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'pin-images.generated.ts'), lines.join('\n'));
+}
+
+void Promise.all([writeCoastline(), writePinImages()]);

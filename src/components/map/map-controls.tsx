@@ -1,0 +1,67 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize from 'lucide-react-native/icons/maximize';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SearchLink } from '@/components/search/search-link';
+import { FloatingSurface } from '@/components/ui/floating-surface';
+import { RoundButton } from '@/components/ui/round-button';
+import { usePalette } from '@/hooks/use-palette';
+import { SCREEN_PADDING } from '@/tamagui.config';
+
+export const CONTROL_SIZE = 46;
+export const CONTROL_GAP = 8;
+
+/** The distance from the top of the screen to the bottom of the search pill. */
+export function useTopBarHeight(): number {
+  return useSafeAreaInsets().top + CONTROL_GAP + CONTROL_SIZE;
+}
+
+/** The back button and the search pill, with `children` below them. */
+export function MapTopBar({ children }: { children: ReactNode }): ReactElement {
+  const top = useTopBarHeight() - CONTROL_SIZE;
+  return (
+    <YStack
+      position="absolute"
+      t={top}
+      l={SCREEN_PADDING}
+      r={SCREEN_PADDING}
+      gap={CONTROL_GAP}
+      pointerEvents="box-none"
+    >
+      <XStack items="center" gap={10}>
+        <RoundButton label="戻る" icon={ChevronLeft} onPress={() => router.back()} />
+        <SearchLink />
+      </XStack>
+      {children}
+    </YStack>
+  );
+}
+
+type CameraButtonsProps = {
+  isLocating: boolean;
+  hasPosition: boolean;
+  onLocate: () => void;
+  /** Undefined while the camera already shows every shrine. */
+  onFit: (() => void) | undefined;
+};
+
+export function CameraButtons({ isLocating, hasPosition, onLocate, onFit }: CameraButtonsProps): ReactElement {
+  const spinnerColor = usePalette().textPrimary;
+  return (
+    <YStack position="absolute" r={SCREEN_PADDING} b={SCREEN_PADDING} gap={12} pointerEvents="box-none">
+      {onFit && <RoundButton label="全体を表示" icon={Maximize} onPress={onFit} />}
+      {isLocating ? (
+        <FloatingSurface width={CONTROL_SIZE} height={CONTROL_SIZE} justify="center">
+          <ActivityIndicator aria-label="現在地を取得しています" color={spinnerColor} />
+        </FloatingSurface>
+      ) : (
+        <RoundButton label="現在地を表示" icon={hasPosition ? LocateFixed : Locate} onPress={onLocate} />
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,76 @@
+import { TrueSheet, TrueSheetProvider } from '@lodev09/react-native-true-sheet';
+import { View } from '@tamagui/core';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useNotebook } from '@/hooks/use-notebook';
+import { usePalette } from '@/hooks/use-palette';
+import type { Shrine } from '@/lib/catalog-types';
+import { filterShrines, type ShrineFilter } from '@/lib/shrine-filter';
+import { CONTROL_GAP, useTopBarHeight } from './map-controls';
+import { ShrineMap } from './shrine-map';
+import { ShrineSheetHeader } from './shrine-sheet-header';
+import { ShrineSheetList } from './shrine-sheet-list';
+
+const SHEET_CORNER_RADIUS = 22;
+
+const SHEET_ACCESSIBILITY_LABELS = {
+  paneTitle: '一の宮の一覧',
+  grabberLabel: '一覧の高さ',
+  grabberHint: 'ダブルタップで一覧の高さを切り替えます',
+  expandedValue: '広げた状態',
+  collapsedValue: '縮めた状態',
+  expandActionLabel: '広げる',
+  collapseActionLabel: '縮める',
+};
+
+type Props = {
+  title: string;
+  shrines: readonly Shrine[];
+  /** The share of the screen height that the collapsed sheet covers. */
+  collapsedDetent: number;
+  isGroupedByRegion?: boolean;
+};
+
+/** A map above a list sheet. One filter applies to both. */
+export function MapScreenLayout({ title, shrines, collapsedDetent, isGroupedByRegion = false }: Props): ReactElement {
+  const palette = usePalette();
+  const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const expandedDetent = 1 - (useTopBarHeight() + CONTROL_GAP) / height;
+  const [filter, setFilter] = useState<ShrineFilter>('all');
+  const filteredShrines = useNotebook((notebook) => filterShrines(shrines, notebook.records, filter));
+
+  // The map ends where the sheet begins, so that the provider's attribution stays visible.
+  const viewport = { width, height: Math.round(height * (1 - collapsedDetent)) };
+
+  return (
+    <View flex={1} overflow="hidden" bg="$mapSea">
+      <ShrineMap viewport={viewport} shrines={shrines} filteredShrines={filteredShrines} />
+      {/* A provider inside the screen hides the sheet with it, which keeps the detent and the scroll position. */}
+      <TrueSheetProvider>
+        <TrueSheet
+          scrollable
+          dimmed={false}
+          dismissible={false}
+          detents={[collapsedDetent, expandedDetent]}
+          initialDetentIndex={isFocused ? 0 : -1}
+          insetAdjustment="never"
+          backgroundColor={palette.surface}
+          cornerRadius={SHEET_CORNER_RADIUS}
+          grabberOptions={{ width: 38, height: 5, topMargin: 8, color: palette.divider, adaptive: false }}
+          accessibilityOptions={SHEET_ACCESSIBILITY_LABELS}
+          style={{ height: '100%' }}
+          header={<ShrineSheetHeader title={title} shrines={shrines} filter={filter} onFilterChange={setFilter} />}
+        >
+          <ShrineSheetList
+            shrines={filteredShrines}
+            isGroupedByRegion={isGroupedByRegion}
+            filter={filter}
+            onClearFilter={() => setFilter('all')}
+          />
+        </TrueSheet>
+      </TrueSheetProvider>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { View } from '@tamagui/core';
+import clamp from 'lodash-es/clamp';
+import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { Touchable } from '@/components/ui/touchable';
+import { usePalette } from '@/hooks/use-palette';
+import type { Point } from '@/lib/map-camera';
+import { PIN_DIAMETERS } from '@/lib/pin-layout';
+import type { MapPin } from '@/services/map/map-service';
+import { drawPin } from '@/services/map/pin-drawing';
+import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
+
+const POSITION_HALO_SIZE = 36;
+const POSITION_DOT_SIZE = 16;
+
+function createSquareStyle({ x, y }: Point, size: number): ViewStyle {
+  return {
+    position: 'absolute',
+    left: x - size / 2,
+    top: y - size / 2,
+    width: size,
+    height: size,
+    minWidth: size,
+    minHeight: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+  };
+}
+
+type Props = Point & { pin: MapPin; onPress?: (pinId: string) => void };
+
+export function OutlinePin({ pin, x, y, onPress }: Props): ReactElement {
+  const diameter = PIN_DIAMETERS[pin.size];
+  // The target is as large as it can be without covering the nearest pin.
+  const style = createSquareStyle({ x, y }, clamp(2 * pin.clearance - diameter, diameter, TOUCH_TARGET_SIZE));
+  const image = (
+    <View aria-hidden pointerEvents="none">
+      <SvgXml xml={drawPin(pin.kind, pin.size, usePalette())} />
+    </View>
+  );
+  if (!onPress) return <View style={style}>{image}</View>;
+  return (
+    <Touchable label={pin.accessibilityLabel} style={style} onPress={() => onPress(pin.id)}>
+      {image}
+    </Touchable>
+  );
+}
+
+export function PositionDot(point: Point): ReactElement {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="現在地"
+      pointerEvents="none"
+      style={createSquareStyle(point, POSITION_HALO_SIZE)}
+    >
+      <View position="absolute" inset={0} rounded="$pill" bg="$textPrimary" opacity={0.14} />
+      <View
+        width={POSITION_DOT_SIZE}
+        height={POSITION_DOT_SIZE}
+        rounded="$pill"
+        borderWidth={3}
+        borderColor="$surface"
+        bg="$textPrimary"
+      />
+    </View>
+  );
+}

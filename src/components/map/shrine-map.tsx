@@ -1,0 +1,91 @@
+import { View } from '@tamagui/core';
+import { useRef, useState, type ReactElement } from 'react';
+import { openShrine } from '@/components/shrine/open-shrine';
+import { useCurrentPosition } from '@/hooks/use-current-position';
+import { useTileStatus } from '@/hooks/use-tile-status';
+import type { LatLng, Shrine } from '@/lib/catalog-types';
+import { fitCamera, isSimilarCamera, type Camera, type Size } from '@/lib/map-camera';
+import { quantizeScale } from '@/lib/pin-layout';
+import type { MapHandle } from '@/services/map/map-service';
+import { SCREEN_PADDING } from '@/tamagui.config';
+import { LocationHint } from './location-hint';
+import { CameraButtons, CONTROL_GAP, CONTROL_SIZE, MapTopBar, useTopBarHeight } from './map-controls';
+import { MapSurface } from './map-surface';
+import { TILE_NOTICE_HEIGHT, TileNotice } from './tile-notice';
+import { useShrinePins } from './use-shrine-pins';
+
+/** The space around the outermost shrines, in points. It holds half a pin and a name. */
+const FIT_MARGIN = 34;
+const LABEL_MARGIN = 4;
+
+// In points per degree.
+const CROWDED_PIN_SCALE = 140;
+const CURRENT_POSITION_SCALE = 400;
+
+type Props = {
+  viewport: Size;
+  /** The camera is fitted to these, so that a change of filter does not move it. */
+  shrines: readonly Shrine[];
+  filteredShrines: readonly Shrine[];
+};
+
+/** The map area: pins, floating controls and notices. */
+export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactElement {
+  const mapRef = useRef<MapHandle>(null);
+  const tileStatus = useTileStatus();
+  const { position, failure, isLocating, requestPosition, dismissFailure } = useCurrentPosition();
+
+  const coveredHeight = useTopBarHeight() + (tileStatus.isOutlineVisible ? CONTROL_GAP + TILE_NOTICE_HEIGHT : 0);
+  const fittedCamera = fitCamera(shrines, viewport, {
+    top: coveredHeight + FIT_MARGIN,
+    right: SCREEN_PADDING + CONTROL_SIZE + CONTROL_GAP,
+    bottom: FIT_MARGIN,
+    left: FIT_MARGIN,
+  });
+  const [movedCamera, setMovedCamera] = useState<Camera>();
+  const camera = movedCamera ?? fittedCamera;
+  const pins = useShrinePins(filteredShrines, quantizeScale(camera.scale));
+
+  function zoomTo(center: LatLng, minimumScale: number): void {
+    mapRef.current?.moveCamera({ center, scale: Math.max(camera.scale, minimumScale) });
+  }
+
+  function handlePinPress(shrineId: string): void {
+    const pin = pins.find(({ id }) => id === shrineId);
+    if (pin?.isCrowded) zoomTo(pin.position, CROWDED_PIN_SCALE);
+    else openShrine(shrineId);
+  }
+
+  async function showCurrentPosition(): Promise<void> {
+    const currentPosition = await requestPosition();
+    if (currentPosition) zoomTo(currentPosition, CURRENT_POSITION_SCALE);
+  }
+
+  return (
+    <View position="relative" {...viewport}>
+      <MapSurface
+        ref={mapRef}
+        tileStatus={tileStatus}
+        viewport={viewport}
+        coveredInsets={{ top: coveredHeight, right: LABEL_MARGIN, bottom: LABEL_MARGIN, left: LABEL_MARGIN }}
+        camera={camera}
+        pins={pins}
+        currentPosition={position}
+        onPinPress={handlePinPress}
+        onCameraChange={setMovedCamera}
+      />
+      <CameraButtons
+        isLocating={isLocating}
+        hasPosition={position !== undefined}
+        onLocate={() => void showCurrentPosition()}
+        onFit={isSimilarCamera(camera, fittedCamera) ? undefined : () => mapRef.current?.moveCamera(fittedCamera)}
+      />
+      <MapTopBar>
+        {tileStatus.isUnavailable && <TileNotice />}
+        {failure && (
+          <LocationHint failure={failure} onRetry={() => void showCurrentPosition()} onDismiss={dismissFailure} />
+        )}
+      </MapTopBar>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { FilterChips } from '@/components/ui/filter-chips';
+import type { Choice } from '@/components/ui/segmented-control';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { useProgress } from '@/hooks/use-notebook';
+import type { Shrine } from '@/lib/catalog-types';
+import type { ShrineFilter } from '@/lib/shrine-filter';
+
+const FILTER_CHOICES: Choice<ShrineFilter>[] = [
+  { value: 'all', label: 'すべて' },
+  { value: 'unvisited', label: '未参拝' },
+  { value: 'wanted', label: '行きたい' },
+  { value: 'visited', label: '参拝済み' },
+  { value: 'sealMissing', label: '御朱印まだ' },
+];
+
+type Props = {
+  title: string;
+  shrines: readonly Shrine[];
+  filter: ShrineFilter;
+  onFilterChange: (filter: ShrineFilter) => void;
+};
+
+export function ShrineSheetHeader({ title, shrines, filter, onFilterChange }: Props): ReactElement {
+  const { visited, total } = useProgress(shrines);
+  return (
+    <YStack pt={22} pb={2} gap={2}>
+      <XStack items="baseline" justify="space-between" gap={12} px="$screenPadding">
+        <MinchoText role="heading" aria-level={1} size="title" shrink={1}>
+          {title}
+        </MinchoText>
+        <BodyText aria-label={`${total}社のうち${visited}社を参拝済み`} size="footnote" secondary>
+          <MinchoText size="title" color={visited > 0 ? '$visited' : '$textSecondary'}>
+            {visited}
+          </MinchoText>
+          {` / ${total}`}
+        </BodyText>
+      </XStack>
+      <FilterChips choices={FILTER_CHOICES} value={filter} onChange={onFilterChange} chipColor="screenBackground" />
+    </YStack>
+  );
+}

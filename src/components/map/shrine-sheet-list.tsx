@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { XStack, YStack } from '@tamagui/stacks';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ShrineRow } from '@/components/shrine/shrine-row';
+import { Divider } from '@/components/ui/card';
+import { useFloatingBottomOffset } from '@/components/ui/screen-layout';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { useProgress } from '@/hooks/use-notebook';
+import { getRegionShrines, REGIONS } from '@/lib/catalog';
+import type { Region, Shrine } from '@/lib/catalog-types';
+import type { ShrineFilter } from '@/lib/shrine-filter';
+
+type Item = Region | Shrine;
+
+const EMPTY_MESSAGES: Record<Exclude<ShrineFilter, 'all'>, string> = {
+  unvisited: 'すべて参拝済みです',
+  wanted: '行きたい一の宮はまだありません',
+  visited: '参拝済みの一の宮はまだありません',
+  sealMissing: '御朱印はすべてそろっています',
+};
+
+function isShrine(item: Item): item is Shrine {
+  return 'regionId' in item;
+}
+
+function insertRegionHeadings(shrines: readonly Shrine[]): Item[] {
+  return REGIONS.flatMap((region) => {
+    const regionShrines = shrines.filter((shrine) => shrine.regionId === region.id);
+    return regionShrines.length > 0 ? [region, ...regionShrines] : [];
+  });
+}
+
+function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
+  return isShrine(item) ? <ShrineRow shrine={item} /> : <RegionHeading region={item} />;
+}
+
+type Props = {
+  shrines: readonly Shrine[];
+  isGroupedByRegion: boolean;
+  filter: ShrineFilter;
+  onClearFilter: () => void;
+};
+
+export function ShrineSheetList({ shrines, isGroupedByRegion, filter, onClearFilter }: Props): ReactElement {
+  const paddingBottom = useFloatingBottomOffset();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      nestedScrollEnabled
+      data={isGroupedByRegion ? insertRegionHeadings(shrines) : shrines}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => (isShrine(item) ? 'shrine' : 'region')}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 2, paddingBottom }}
+      ItemSeparatorComponent={ItemSeparator}
+      ListEmptyComponent={
+        filter === 'all' ? null : (
+          <YStack items="center" pt={24} px="$screenPadding">
+            <BodyText secondary text="center">
+              {EMPTY_MESSAGES[filter]}
+            </BodyText>
+            <TextButton variant="plain" label="すべて表示" onPress={onClearFilter} />
+          </YStack>
+        )
+      }
+    />
+  );
+}
+
+function ItemSeparator(): ReactElement {
+  return <Divider />;
+}
+
+function RegionHeading({ region }: { region: Region }): ReactElement {
+  const { visited, total } = useProgress(getRegionShrines(region.id));
+  return (
+    <XStack items="baseline" justify="space-between" px="$cardPadding" pt={14} pb={6}>
+      <MinchoText role="heading" aria-level={2} color="$accent">
+        {region.nameJa}
+      </MinchoText>
+      <BodyText aria-label={`${total}社のうち${visited}社を参拝済み`} size="footnote" secondary>
+        {`${visited} / ${total}`}
+      </BodyText>
+    </XStack>
+  );
+}

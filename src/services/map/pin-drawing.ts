@@ -1,0 +1,43 @@
+import type { ShrineState } from '@/lib/flags';
+import { PIN_DIAMETERS, type PinSize } from '@/lib/pin-layout';
+import type { ColorName, Palette } from '@/tamagui.config';
+
+/** `site` marks a position that has no record, such as an inner shrine. */
+export type PinKind = ShrineState | 'site';
+
+// All coordinates are in a 40 × 40 view box, centred on a disc with a diameter of 28.
+const VIEW_BOX_SIZE = 40;
+const DISC_DIAMETER = 28;
+
+const TORII_PATH = 'M-7-5.6Q0-3.8 7-5.6M-5.4-.8H5.4M-3.4-4.4-4 6.4M3.4-4.4 4 6.4';
+const CHECK_PATH = 'M-5.2.4-1.6 4 5.4-3.8';
+const BOOKMARK_PATH = 'M-3.8-5.4H3.8V5.8L0 3-3.8 5.8Z';
+
+export const PIN_APPEARANCES: Record<PinKind, { fill: ColorName; glyph: string; strokeWidth: number }> = {
+  unmarked: { fill: 'unmarked', glyph: TORII_PATH, strokeWidth: 1.8 },
+  wanted: { fill: 'wanted', glyph: BOOKMARK_PATH, strokeWidth: 1.8 },
+  visited: { fill: 'visited', glyph: CHECK_PATH, strokeWidth: 2.6 },
+  seal: { fill: 'visited', glyph: CHECK_PATH, strokeWidth: 2.6 },
+  site: { fill: 'accent', glyph: TORII_PATH, strokeWidth: 1.8 },
+};
+
+/** Returns the side of the square image of a pin, in points. The image includes the shadow and the seal badge. */
+export function getPinImageSize(size: PinSize): number {
+  return Math.round((PIN_DIAMETERS[size] * VIEW_BOX_SIZE) / DISC_DIAMETER);
+}
+
+/** Returns SVG markup. The outline map draws it, and `scripts/generate-map-assets.ts` rasterises it for native maps. */
+export function drawPin(kind: PinKind, size: PinSize, palette: Palette): string {
+  const { fill, glyph, strokeWidth } = PIN_APPEARANCES[kind];
+  const imageSize = getPinImageSize(size);
+  const border = `stroke="${palette.pinBorder}"`;
+  const glyphFill = kind === 'wanted' ? palette.onFilled : 'none';
+  const sealBadge = `<rect x="5.5" y="-17" width="11.5" height="11.5" rx="3" fill="${palette.accent}" ${border} stroke-width="1.6"/>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${imageSize}" height="${imageSize}" viewBox="-20 -20 40 40">
+    <circle cy="1.2" r="15.6" fill-opacity="0.07"/>
+    <circle cy="0.9" r="14.6" fill-opacity="0.12"/>
+    <circle r="13" fill="${palette[fill]}" ${border} stroke-width="2"/>
+    <path d="${glyph}" fill="${glyphFill}" stroke="${palette.onFilled}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>
+    ${kind === 'seal' ? sealBadge : ''}
+  </svg>`;
+}
