@@ -16,9 +16,9 @@ import type { JpegBytes } from './photo-files';
  */
 export type PhotoPicker = {
   /** Requests the camera permission first. */
-  takePhoto(): Promise<JpegBytes[] | 'denied'>;
+  takePhoto: () => Promise<JpegBytes[] | 'denied'>;
   /** The system picker needs no permission. */
-  choosePhotos(maxCount: number): Promise<JpegBytes[]>;
+  choosePhotos: (maxCount: number) => Promise<JpegBytes[]>;
 };
 
 // The second quality is used only for an image that exceeds MAX_PHOTO_BYTES at the first.

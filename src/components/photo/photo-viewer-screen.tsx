@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
@@ -38,6 +38,8 @@ export function PhotoViewerScreen(): ReactElement {
 
   return (
     <YStack flex={1} position="relative" bg="$photoBackdrop" onAccessibilityEscape={closeViewer}>
+      {/* On iOS the back gesture would capture the swipe to the previous photo. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       {isFocused && <StatusBar style="light" />}
       {(!areBarsHidden || !photo) && <ViewerHeader shrine={photo?.shrine} onClose={closeViewer} />}
       {photo ? (

@@ -24,9 +24,14 @@ export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
           onPress={() => openShrine(shrine.id)}
         >
           <YStack items="center">
-            <MinchoText size="rowTitle" text="center" color="$onPhotoBackdrop">
-              {shrine.nameJa}
-            </MinchoText>
+            {/* A name in two parts wraps at its space, not inside a part. */}
+            <XStack flexWrap="wrap" justify="center" columnGap={6}>
+              {shrine.nameJa.split(' ').map((namePart) => (
+                <MinchoText key={namePart} shrink={1} size="rowTitle" text="center" color="$onPhotoBackdrop">
+                  {namePart}
+                </MinchoText>
+              ))}
+            </XStack>
             <XStack items="center" gap={2} opacity={0.8}>
               <BodyText shrink={1} size="footnote" fontSize={12} color="$onPhotoBackdrop">
                 {formatProvinceAndPrefecture(shrine)}
