@@ -38,6 +38,8 @@ def serve_api(host: str, port: int, workers: int) -> None:
         host=host,
         port=port,
         workers=workers,
+        # The default of 5 seconds kills a worker that is still importing on a busy machine.
+        timeout_worker_healthcheck=30,
         log_config=LOG_CONFIG,
         **UVICORN_OPTIONS,
     )
@@ -85,4 +87,4 @@ if __name__ == "__main__":
     try:
         cli()
     except DatabaseUnavailableError as error:
-        raise SystemExit(f"DATABASE_URL is unavailable: {error.__cause__!r}") from None
+        raise SystemExit(f"DATABASE_URL is unavailable: {error.__cause__}") from None

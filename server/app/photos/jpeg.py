@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 
 from app.errors import ApiError, ErrorCode
@@ -9,6 +9,9 @@ from app.errors import ApiError, ErrorCode
 MAX_SIDE_PIXELS = 4096
 # The JFIF header, the colour profile and Adobe's colour transform say nothing about the owner.
 RENDERING_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0", b"Adobe")
+TRANSFORMING_ORIENTATIONS = range(2, 9)
+# Pillow raises SyntaxError for an unrecognised header, and IndexError for a corrupt EXIF entry.
+DECODING_ERRORS = (OSError, SyntaxError, IndexError, ValueError, Image.DecompressionBombError)
 
 
 def sanitize_jpeg(content: bytes) -> bytes:
@@ -22,14 +25,16 @@ def sanitize_jpeg(content: bytes) -> bytes:
             if all(data.startswith(RENDERING_SEGMENT_PREFIXES) for _, data in image.applist):
                 return content
             return encode_without_metadata(image)
-    # Pillow reports an unrecognised header as SyntaxError.
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except DECODING_ERRORS as error:
         raise ApiError(ErrorCode.INVALID_PHOTO, "file is not a complete JPEG.") from error
 
 
 def encode_without_metadata(image: JpegImageFile) -> bytes:
-    """Apply the EXIF orientation and encode with the original quantization tables."""
-    ImageOps.exif_transpose(image, in_place=True)
+    """Encode with the original quantization tables. Of the EXIF tags, keep only a rotation."""
+    exif = Image.Exif()
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
+    if isinstance(orientation, int) and orientation in TRANSFORMING_ORIENTATIONS:
+        exif[ExifTags.Base.Orientation] = orientation
     icc_profile = image.info.get("icc_profile")
     image.info.clear()
     output = BytesIO()
@@ -39,5 +44,6 @@ def encode_without_metadata(image: JpegImageFile) -> bytes:
         qtables=image.quantization,
         subsampling=get_sampling(image),
         icc_profile=icc_profile,
+        exif=exif,
     )
     return output.getvalue()

@@ -1,5 +1,6 @@
 """Schemathesis sends valid and invalid requests to every operation of openapi.json."""
 
+import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
@@ -10,6 +11,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.databases import SERVER_DIRECTORY
+from tests.support.rows import build_photo, build_record, build_visit
 
 schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 
@@ -19,6 +21,12 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
+
+
+@pytest.fixture
+def device(device):
+    device.push(records=[build_record()], visits=[build_visit()], photos=[build_photo()])
+    return device
 
 
 @schema.parametrize()

@@ -64,7 +64,7 @@
       </p>
       <section>
         <h2>アプリから削除する</h2>
-        <p>「設定」のバックアップ画面で、バックアップの削除を選んでください。</p>
+        <p>「設定」のバックアップ画面で「バックアップを削除」を選んでください。</p>
       </section>
       {% if google_client_id %}
       <section id="google" data-client-id="{{ google_client_id }}">
