@@ -16,7 +16,7 @@ captureScreen('bulk-entry', IN_PROGRESS_URL);
 captureScreen('bulk-entry-checked', EMPTY_URL, async (page) => {
   await checkShrine(page, '北海道神宮', '平成二十八年五月三日');
   await page.getByRole('checkbox', { name: '北海道神宮の御朱印' }).click();
-  await checkShrine(page, '岩木山神社');
+  await checkShrine(page, '鹽竈神社');
 });
 captureScreen('bulk-entry-filtered', IN_PROGRESS_URL, async (page) => {
   await typeQuery(page, 'かしま');

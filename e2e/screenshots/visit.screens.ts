@@ -4,8 +4,13 @@ import { captureScreen, scrollBy } from './capture-screen';
 const NEW_VISIT_URL = '/visit?shrineId=hitachi-kashima&scenario=in-progress';
 const STORED_VISIT_URL = `${NEW_VISIT_URL}&visitId=00000000-0000-4000-8000-000000000003`;
 
-const typeDate = (page: Page, text: string) => page.getByRole('textbox', { name: '参拝日' }).fill(text);
 const pressSave = (page: Page) => page.getByRole('button', { name: '保存' }).click();
+
+async function typeDate(page: Page, text: string): Promise<void> {
+  const input = page.getByRole('textbox', { name: '参拝日' });
+  await input.fill(text);
+  await input.blur();
+}
 
 captureScreen('visit-day', NEW_VISIT_URL);
 captureScreen('visit-month', STORED_VISIT_URL);

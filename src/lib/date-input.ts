@@ -38,7 +38,7 @@ function createRefusal(cause: RefusalCause, message: string): DateInputResult {
   return { refusal: { cause, message } };
 }
 
-const UNREADABLE = createRefusal('unreadable', '日付として読み取れません。年・月・日の順に入力してください。');
+const UNREADABLE = createRefusal('unreadable', '日付として読み取れません。\n年・月・日の順に入力してください。');
 
 function findEra(prefix: string): Era | undefined {
   const name = prefix.toUpperCase().replace(/-$/, '');
@@ -51,7 +51,7 @@ function parseYear(prefix: string, digits: string): DateInputResult {
   if (prefix === '') {
     return digits.length > 2
       ? { date: joinDate({ year }) }
-      : createRefusal('missingEra', '元号がありません。元号を付けるか、西暦4桁で入力してください。');
+      : createRefusal('missingEra', '元号がありません。\n元号か西暦4桁で入力してください。');
   }
   if (prefix === IMPERIAL_CALENDAR_NAME) return { date: joinDate({ year: Math.max(year - IMPERIAL_YEAR_OFFSET, 0) }) };
 
@@ -66,7 +66,8 @@ function parseYear(prefix: string, digits: string): DateInputResult {
 }
 
 function parseNotation(notation: string): DateInputResult {
-  if (DATE_WITHOUT_YEAR.test(notation)) return createRefusal('missingYear', '年がありません。年から入力してください。');
+  if (DATE_WITHOUT_YEAR.test(notation))
+    return createRefusal('missingYear', '年がありません。\n年から入力してください。');
   const match = SEPARATED_DATE.exec(notation) ?? COMPACT_DATE.exec(notation);
   if (!match) return UNREADABLE;
   const [, prefix = '', yearDigits = '', month, day] = match;
@@ -88,7 +89,7 @@ function validateDate(date: string, weekday: string | undefined, today: string):
   if (!isValidDate(date)) return createRefusal('nonexistent', `${formatDate(date)}は存在しない日付です。`);
   if (isFutureDate(date, today)) return createRefusal('future', '未来の日付は記録できません。');
   if (weekday && getPrecision(date) === 'day' && weekday !== getWeekday(date)) {
-    return createRefusal('wrongWeekday', `曜日が合いません。${formatDate(date)}は${getWeekday(date)}曜日です。`);
+    return createRefusal('wrongWeekday', `曜日が合いません。\n${formatDate(date)}は${getWeekday(date)}曜日です。`);
   }
   return { date };
 }

@@ -20,7 +20,7 @@ type Props = {
   storedDates: readonly string[];
   autoFocus: boolean;
   onChangeText: (text: string) => void;
-  onFocusChange: (isFocused: boolean) => void;
+  onFocus: () => void;
   onSubmit: (() => void) | undefined;
 };
 
@@ -59,7 +59,7 @@ export function BulkDateField(props: Props): ReactElement {
         />
         {field.date !== undefined && storedDates.includes(field.date) && (
           <BodyText px={4} size="footnote" fontSize={12} secondary>
-            記録済みの日付は重複しません。
+            この日付は記録済みです。
           </BodyText>
         )}
       </YStack>

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
-import { useEffect, useRef, useState, type Dispatch, type ReactElement } from 'react';
+import { useEffect, useRef, type Dispatch, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { CardSegment } from '@/components/ui/card';
 import { ListHeading } from '@/components/ui/section';
 import { useToday } from '@/hooks/use-today';
@@ -25,13 +26,18 @@ const getItemKey = (item: BulkListItem): string => (item.kind === 'region' ? ite
 export function BulkList({ items, filterKey, draft, dispatch, header, emptyState, onSubmitDate }: Props): ReactElement {
   const today = useToday();
   const listRef = useRef<FlashListRef<BulkListItem>>(null);
-  const [focusedShrineId, setFocusedShrineId] = useState<string>();
+  const scrollTargetRef = useRef<string>(undefined);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
-  // The keyboard shrinks the list, which can leave the focused row below its bottom edge.
-  function scrollToFocusedRow(): void {
-    const index = items.findIndex((item) => getItemKey(item) === focusedShrineId);
+  // The opening keyboard shrinks the list, which can leave the focused row below its bottom edge.
+  function setScrollTarget(shrineId: string): void {
+    if (!Keyboard.isVisible()) scrollTargetRef.current = shrineId;
+  }
+
+  function scrollToTarget(): void {
+    const index = items.findIndex((item) => getItemKey(item) === scrollTargetRef.current);
+    scrollTargetRef.current = undefined;
     if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }
 
@@ -51,7 +57,7 @@ export function BulkList({ items, filterKey, draft, dispatch, header, emptyState
           defaultSeal={draft.defaultSeal}
           previousDate={row?.isChecked ? findPreviousDate(draft, item.shrine.id, today) : undefined}
           dispatch={dispatch}
-          onFocusChange={setFocusedShrineId}
+          onFocus={setScrollTarget}
           onSubmit={onSubmitDate}
         />
       </CardSegment>
@@ -59,7 +65,7 @@ export function BulkList({ items, filterKey, draft, dispatch, header, emptyState
   }
 
   return (
-    <YStack flex={1} onLayout={scrollToFocusedRow}>
+    <YStack flex={1} onLayout={scrollToTarget}>
       <FlashList
         ref={listRef}
         data={items}

@@ -4,6 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { Dispatch, ReactElement } from 'react';
+import { Badge } from '@/components/ui/badge';
 import { useNotebook, useShrineRecord } from '@/hooks/use-notebook';
 import { useToday } from '@/hooks/use-today';
 import type { DraftAction, DraftRow } from '@/lib/bulk-draft';
@@ -21,13 +22,13 @@ type Props = {
   /** The date that 「前と同じ日」 copies. */
   previousDate: string | undefined;
   dispatch: Dispatch<DraftAction>;
-  onFocusChange: (shrineId: string | undefined) => void;
+  onFocus: (shrineId: string) => void;
   /** Given while the list is filtered. Checking the row then focuses its date, and the return key calls this. */
   onSubmit: (() => void) | undefined;
 };
 
 export function BulkRow(props: Props): ReactElement {
-  const { shrine, row, defaultSeal, previousDate, dispatch, onFocusChange, onSubmit } = props;
+  const { shrine, row, defaultSeal, previousDate, dispatch, onFocus, onSubmit } = props;
   const { id: shrineId, nameJa } = shrine;
   const today = useToday();
   const record = useShrineRecord(shrineId);
@@ -36,7 +37,7 @@ export function BulkRow(props: Props): ReactElement {
   // Reset on recycling, so a row that scrolls back into view does not take the focus again.
   const [shouldFocusDate, setShouldFocusDate] = useRecyclingState(false, [shrineId]);
   const lastDateText = row?.dates.at(-1)?.text ?? '';
-  const hasSeal = record?.seal || (row?.seal ?? defaultSeal);
+  const hasSeal = row?.seal ?? defaultSeal;
 
   function toggleRow(): void {
     setShouldFocusDate(onSubmit !== undefined);
@@ -68,19 +69,22 @@ export function BulkRow(props: Props): ReactElement {
               storedDates={storedDates}
               autoFocus={shouldFocusDate && index === row.dates.length - 1}
               onChangeText={(nextText) => dispatch({ type: 'setDateText', shrineId, key, text: nextText })}
-              onFocusChange={(isFocused) => onFocusChange(isFocused ? shrineId : undefined)}
+              onFocus={() => onFocus(shrineId)}
               onSubmit={onSubmit}
             />
           ))}
-          <XStack flexWrap="wrap" columnGap={6} pl={NAME_INDENT} mt={-2}>
-            <OptionChip
-              title="御朱印"
-              label={`${nameJa}の御朱印`}
-              icon={Stamp}
-              isChecked={hasSeal}
-              disabled={record?.seal}
-              onPress={() => dispatch({ type: 'setSeal', shrineId, seal: !hasSeal })}
-            />
+          <XStack items="center" flexWrap="wrap" columnGap={6} minH="$touchTarget" pl={NAME_INDENT} mt={-2}>
+            {record?.seal ? (
+              <Badge tone="accent" icon={Stamp} label="御朱印は記録済み" />
+            ) : (
+              <OptionChip
+                title="御朱印"
+                label={`${nameJa}の御朱印`}
+                icon={Stamp}
+                isChecked={hasSeal}
+                onPress={() => dispatch({ type: 'setSeal', shrineId, seal: !hasSeal })}
+              />
+            )}
             {lastDateText === '' && previousDate !== undefined && (
               <OptionChip
                 title="前と同じ日"

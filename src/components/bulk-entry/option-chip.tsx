@@ -12,7 +12,6 @@ type Props = {
   icon: LucideIcon;
   /** Makes the chip a checkbox. Without it the chip is a button. */
   isChecked?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 };
 

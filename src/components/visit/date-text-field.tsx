@@ -21,14 +21,14 @@ type Props = Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'enterKeyHint' |
   errorMessage?: string;
   /** Keeps the examples under an empty field that has no focus. */
   hasPersistentHint?: boolean;
-  onFocusChange?: (isFocused: boolean) => void;
+  onFocus?: () => void;
   /** Called by the return key unless the text is refused. */
   onSubmit?: () => void;
 };
 
 /** A typed date, with its reading or its refusal underneath. */
 export function DateTextField(props: Props): ReactElement {
-  const { field, label, fill, accessory, errorMessage, hasPersistentHint, onFocusChange, ...rest } = props;
+  const { field, label, fill, accessory, errorMessage, hasPersistentHint, onFocus, ...rest } = props;
   const { onSubmit = () => Keyboard.dismiss(), autoFocus, ...inputProps } = rest;
   // Half-typed text is usually refused, so its refusal waits until typing ends.
   const [isTyping, setIsTyping] = useState(false);
@@ -60,12 +60,9 @@ export function DateTextField(props: Props): ReactElement {
           }}
           onFocus={() => {
             setIsTyping(!field.refusal);
-            onFocusChange?.(true);
+            onFocus?.();
           }}
-          onBlur={() => {
-            setIsTyping(false);
-            onFocusChange?.(false);
-          }}
+          onBlur={() => setIsTyping(false)}
           onSubmitEditing={() => (field.refusal ? setIsTyping(false) : onSubmit())}
           {...inputProps}
         />

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 export function VisitEditorHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   // An iOS modal is a sheet that starts below the status bar; an Android modal fills the screen.
-  const topPadding = Platform.OS === 'ios' ? 8 : insets.top;
+  const topPadding = (Platform.OS === 'ios' ? 0 : insets.top) + 8;
   return (
     <XStack items="center" gap={8} px="$screenPadding" pt={topPadding}>
       <YStack flex={1} items="flex-start">

@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { usePalette } from '@/hooks/use-palette';
+import { GroupedRow } from './grouped-row';
+
+type Props = { title: string; icon: LucideIcon; value: boolean; onValueChange: (value: boolean) => void };
+
+export function SwitchRow({ title, icon, ...switchProps }: Props): ReactElement {
+  const palette = usePalette();
+  const toggle = (
+    <Switch
+      aria-label={title}
+      hitSlop={10}
+      trackColor={{ false: palette.unmarked, true: palette.visited }}
+      thumbColor={palette.pinBorder}
+      {...switchProps}
+    />
+  );
+  return <GroupedRow icon={icon} title={title} accessory={toggle} />;
+}
