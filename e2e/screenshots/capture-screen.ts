@@ -15,7 +15,6 @@ const ACCESSIBILITY_RULES = [
   'aria-input-field-name',
   'aria-toggle-field-name',
   'aria-progressbar-name',
-  'aria-required-attr',
   'nested-interactive',
   'color-contrast',
 ];

@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { SHRINES } from '@/lib/catalog';
 import type { Shrine } from '@/lib/catalog-types';
 import type { Notebook } from '@/lib/notebook';
 import { countProgress, type Progress } from '@/lib/progress';
-import type { ShrineRecord } from '@/lib/rows';
+import type { Flag, ShrineRecord } from '@/lib/rows';
 import { useStores } from './use-app-context';
 
 /** Renders again only when the selected value differs in a shallow comparison. */
@@ -20,4 +21,9 @@ export function useShrineRecord(shrineId: string): ShrineRecord | undefined {
 
 export function useProgress(shrines: readonly Shrine[]): Progress {
   return useNotebook((notebook) => countProgress(notebook.records, shrines));
+}
+
+/** Returns the catalogue's shrines that have `flag` on, in catalogue order. */
+export function useFlaggedShrines(flag: Flag): Shrine[] {
+  return useNotebook((notebook) => SHRINES.filter((shrine) => notebook.records.get(shrine.id)?.[flag]));
 }

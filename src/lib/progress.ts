@@ -13,3 +13,8 @@ export function countProgress(records: ReadonlyMap<string, ShrineRecord>, shrine
 export function isComplete(progress: Progress): boolean {
   return progress.visited === progress.total;
 }
+
+/** Spells the progress out, for an accessibility label. */
+export function describeProgress({ total, visited }: Progress): string {
+  return `${total}社中${visited}社を参拝`;
+}

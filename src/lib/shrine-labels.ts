@@ -20,3 +20,20 @@ export function formatProvinceAndAddress(shrine: Shrine): string {
 export function formatDesignation(shrine: Shrine): string {
   return `${shrine.oldProvince} ${shrine.designation === 'new' ? '新一の宮' : '一の宮'}`;
 }
+
+/** Splits a name where a line may break: before a precinct, between two joint shrines, and before a parenthesis. */
+export function splitNameIntoLines(name: string): string[] {
+  return name.replace('・', '・ ').replace('（', ' （').split(' ');
+}
+
+const CAPTION_LINE_LENGTH = 6;
+
+/** Shortens the name to lines that fit under a seal: a long line drops 神社, and a longer one yields to an alias. */
+export function formatCaptionName(shrine: Shrine): string {
+  const lines = shrine.nameJa
+    .split(/[ ・]/)
+    .map((line) => (line.length > CAPTION_LINE_LENGTH ? line.replace(/神社$/, '') : line));
+  const fits = (line: string): boolean => line.length <= CAPTION_LINE_LENGTH;
+  if (lines.every(fits)) return lines.join('\n');
+  return shrine.aliases.map((alias) => alias.name).find(fits) ?? shrine.nameJa;
+}

@@ -1,3 +1,28 @@
-export function WantedListScreen(): null {
-  return null;
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactElement } from 'react';
+import { ShrineRow } from '@/components/shrine/shrine-row';
+import { CardList } from '@/components/ui/card-list';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useFlaggedShrines } from '@/hooks/use-notebook';
+import { REGIONS } from '@/lib/catalog';
+
+export function WantedListScreen(): ReactElement {
+  const shrines = useFlaggedShrines('wanted');
+  const groups = REGIONS.map((region) => {
+    const rows = shrines.filter((shrine) => shrine.regionId === region.id);
+    return { key: region.id, heading: { title: region.nameJa, detail: `${rows.length}社` }, rows };
+  });
+  return (
+    <CardList
+      groups={groups}
+      renderRow={(shrine) => <ShrineRow shrine={shrine} />}
+      emptyState={
+        <EmptyState
+          icon={Bookmark}
+          title="行きたい一の宮はありません"
+          message={'神社のページで「行きたい」を付けると、\nここに並びます。'}
+        />
+      }
+    />
+  );
 }

@@ -1,3 +1,86 @@
-export function RecordsScreen(): null {
-  return null;
+import { YStack } from '@tamagui/stacks';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactElement } from 'react';
+import { ProvinceSeal } from '@/components/shrine/province-seal';
+import { CardList } from '@/components/ui/card-list';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FloatingSurface } from '@/components/ui/floating-surface';
+import { Icon } from '@/components/ui/icon';
+import { TopSafeArea } from '@/components/ui/screen-layout';
+import { ScreenTitle } from '@/components/ui/screen-title';
+import { SegmentedControl, type Choice } from '@/components/ui/segmented-control';
+import { BodyText } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { Touchable } from '@/components/ui/touchable';
+import { useNotebook, useProgress } from '@/hooks/use-notebook';
+import { SHRINES } from '@/lib/catalog';
+import { getLiveRows } from '@/lib/notebook';
+import { isComplete } from '@/lib/progress';
+import { CompletionCard } from './completion-card';
+import { GROUP_BUILDERS, renderRecordsRow, type RecordsView } from './record-groups';
+import { SummaryCard } from './summary-card';
+
+const VIEW_CHOICES: Choice<RecordsView>[] = [
+  { value: 'regions', label: '地方別' },
+  { value: 'timeline', label: '年表' },
+  { value: 'sealBook', label: '朱印帳' },
+];
+
+const openBulkEntry = (): void => router.push('/bulk-entry');
+
+export function RecordsScreen(): ReactElement {
+  const progress = useProgress(SHRINES);
+  const tables = useNotebook(({ records, visits, photos }) => ({ records, visits, photos }));
+  const [view, setView] = useState<RecordsView>(isComplete(progress) ? 'sealBook' : 'regions');
+  const hasRecords = progress.visited + progress.wanted + getLiveRows(tables.photos).length > 0;
+
+  const header = (
+    <YStack gap="$cardGap" pb={view === 'regions' ? '$cardGap' : 0}>
+      <SummaryCard />
+      {hasRecords && <SegmentedControl label="記録の表示" choices={VIEW_CHOICES} value={view} onChange={setView} />}
+      {view === 'sealBook' && isComplete(progress) && <CompletionCard />}
+    </YStack>
+  );
+
+  return (
+    <TopSafeArea>
+      <ScreenTitle title="記録">{hasRecords && <BulkEntryButton />}</ScreenTitle>
+      <CardList
+        hasTabBar
+        hasDividers={view !== 'sealBook'}
+        groups={hasRecords ? GROUP_BUILDERS[view](tables) : []}
+        renderRow={renderRecordsRow}
+        header={header}
+        emptyState={<NoRecords title={hasRecords ? 'まだ参拝の記録がありません' : 'まだ記録がありません'} />}
+      />
+    </TopSafeArea>
+  );
+}
+
+function BulkEntryButton(): ReactElement {
+  return (
+    <Touchable label="まとめて入力" onPress={openBulkEntry}>
+      <FloatingSurface gap={7} minH={40} px={16}>
+        <Icon icon={ListChecks} color="accent" size={17} />
+        <BodyText size="footnote" bold color="$accent" maxFontSizeMultiplier={1.5}>
+          まとめて入力
+        </BodyText>
+      </FloatingSurface>
+    </Touchable>
+  );
+}
+
+function NoRecords({ title }: { title: string }): ReactElement {
+  const illustration = (
+    <YStack rotate="-4deg" opacity={0.7}>
+      <ProvinceSeal provinceStem="諸国" state="unmarked" size={96} />
+    </YStack>
+  );
+  return (
+    <EmptyState title={title} illustration={illustration}>
+      <TextButton label="一の宮を探す" onPress={() => router.navigate('/')} />
+      <TextButton variant="secondary" label="まとめて入力" onPress={openBulkEntry} />
+    </EmptyState>
+  );
 }

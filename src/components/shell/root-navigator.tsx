@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ToastHost } from '@/components/ui/toast';
 import { useStores } from '@/hooks/use-app-context';
@@ -22,11 +23,13 @@ export function RootNavigator(): ReactElement {
   };
 
   return (
-    <ThemeProvider value={{ ...baseTheme, colors }}>
-      {unreadableText === undefined ? <ScreenStack /> : <UnreadableDataScreen unreadableText={unreadableText} />}
-      <ScreenTracker />
-      <ToastHost />
-    </ThemeProvider>
+    <SafeAreaProvider>
+      <ThemeProvider value={{ ...baseTheme, colors }}>
+        {unreadableText === undefined ? <ScreenStack /> : <UnreadableDataScreen unreadableText={unreadableText} />}
+        <ScreenTracker />
+        <ToastHost />
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }
 

@@ -1,3 +1,45 @@
-export function ShrineScreen(): null {
-  return null;
+import { YStack } from '@tamagui/stacks';
+import { useLocalSearchParams } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { InnerShrineSection } from '@/components/inner-shrine/inner-shrine-section';
+import { NearbyShrines } from '@/components/map/nearby-shrines';
+import { SealPhotoRow } from '@/components/photo/seal-photo-row';
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { ArticleScrollView } from '@/components/ui/article-scroll-view';
+import { Card } from '@/components/ui/card';
+import { FactRow } from '@/components/ui/fact-row';
+import { VisitList } from '@/components/visit/visit-list';
+import { findShrine } from '@/lib/catalog';
+import { AccessSection } from './access-section';
+import { DeitySection } from './deity-section';
+import { FlagToggles } from './flag-toggles';
+import { ShrineHeading } from './shrine-heading';
+import { SocialSection } from './social-section';
+import { SourceSection } from './source-section';
+
+export function ShrineScreen(): ReactElement {
+  const shrine = findShrine(useLocalSearchParams<{ shrineId: string }>().shrineId);
+  if (!shrine) return <NotFoundScreen title="神社が見つかりません" />;
+  return (
+    <ArticleScrollView title={shrine.nameJa}>
+      <YStack gap={16}>
+        <ShrineHeading shrine={shrine} />
+        <FlagToggles shrineId={shrine.id} />
+      </YStack>
+      <VisitList shrineId={shrine.id} />
+      <SealPhotoRow shrineId={shrine.id} />
+      <DeitySection deities={shrine.deities} />
+      {shrine.note && (
+        <Card>
+          <FactRow icon={Info} text={shrine.note} />
+        </Card>
+      )}
+      <AccessSection shrine={shrine} />
+      <SocialSection shrine={shrine} />
+      <InnerShrineSection shrineId={shrine.id} />
+      <NearbyShrines shrine={shrine} />
+      <SourceSection sourceIds={[...shrine.access.sourceIds, ...shrine.sourceIds]} />
+    </ArticleScrollView>
+  );
 }

@@ -24,10 +24,10 @@ export function GroupedList({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-type CardSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+type CardSegmentProps = { isFirst: boolean; isLast: boolean; hasDivider?: boolean; children: ReactNode };
 
 /** One row of a virtualised list. Consecutive segments look like one `GroupedList`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+export function CardSegment({ isFirst, isLast, hasDivider = true, children }: CardSegmentProps): ReactElement {
   const topRadius = isFirst ? '$card' : 0;
   const bottomRadius = isLast ? '$card' : 0;
   return (
@@ -38,7 +38,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
       borderBottomLeftRadius={bottomRadius}
       borderBottomRightRadius={bottomRadius}
     >
-      {!isFirst && <Divider />}
+      {hasDivider && !isFirst && <Divider />}
       {children}
     </YStack>
   );

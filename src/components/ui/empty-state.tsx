@@ -23,7 +23,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Pro
           <Icon icon={icon} color="textSecondary" size={32} strokeWidth={1.75} />
         </YStack>
       )}
-      <MinchoText role="heading" aria-level={2} size="title" fontSize={20} text="center">
+      <MinchoText role="heading" size="title" fontSize={20} text="center">
         {title}
       </MinchoText>
       {message !== undefined && (

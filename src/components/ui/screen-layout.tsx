@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type ViewStyle } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING } from '@/tamagui.config';
 
@@ -19,17 +19,26 @@ export function useContentPadding({ hasTabBar = false } = {}): ViewStyle {
   return { paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomOffset + 20 + (hasTabBar ? TAB_BAR_HEIGHT : 0) };
 }
 
-type Props = { hasTabBar?: boolean; children: ReactNode };
+type Props = Pick<ScrollViewProps, 'children' | 'onScroll' | 'scrollEventThrottle'> & { hasTabBar?: boolean };
 
 /** A scrolling column of sections. */
-export function ScreenScrollView({ hasTabBar, children }: Props): ReactElement {
+export function ScreenScrollView({ hasTabBar, ...props }: Props): ReactElement {
   const padding = useContentPadding({ hasTabBar });
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[CONTENT_COLUMN_STYLE, padding, { paddingTop: 8, gap: 22 }]}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
+}
+
+/** The root of a screen without a header: keeps its content below the status bar. */
+export function TopSafeArea({ children }: { children: ReactNode }): ReactElement {
+  return <View style={{ flex: 1, paddingTop: useSafeAreaInsets().top }}>{children}</View>;
+}
+
+/** The width between the screen paddings. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, CONTENT_WIDTH_LIMIT) - 2 * SCREEN_PADDING;
 }

@@ -9,7 +9,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     <YStack gap={action ? 0 : 8}>
       <XStack items="center" justify="space-between" px={4}>
-        <BodyText role="heading" aria-level={2} size="footnote" secondary bold>
+        <BodyText role="heading" size="footnote" secondary bold>
           {title}
         </BodyText>
         {action}
@@ -26,7 +26,7 @@ export function ListHeading({ title, subtitle, children, detail }: ListHeadingPr
   return (
     <XStack items="center" gap={10} px={4} pt={16} pb={8}>
       <XStack flex={1} items="baseline" flexWrap="wrap" columnGap={10}>
-        <MinchoText role="heading" aria-level={2} size="title">
+        <MinchoText role="heading" size="title">
           {title}
         </MinchoText>
         <BodyText size="footnote" secondary>

@@ -3,6 +3,7 @@ import { styled, Text } from '@tamagui/core';
 export const BodyText = styled(Text, {
   fontFamily: '$body',
   color: '$textPrimary',
+  text: 'left',
   variants: {
     size: {
       caption: { fontSize: '$caption', lineHeight: '$caption' },

@@ -1,0 +1,106 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Mountain from 'lucide-react-native/icons/mountain';
+import type { ReactElement } from 'react';
+import { FlagIcon } from '@/components/shrine/flag-icons';
+import { Icon } from '@/components/ui/icon';
+import { useContentWidth } from '@/components/ui/screen-layout';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useProgress } from '@/hooks/use-notebook';
+import { REGIONS, SHRINES } from '@/lib/catalog';
+import { describeProgress } from '@/lib/progress';
+import { TILE_SHADOW } from '@/tamagui.config';
+import { RegionTile, TILE_GAP } from './region-tile';
+import { WavePattern } from './wave-pattern';
+
+const GRID_COLUMN_COUNT = 40;
+const GRID_ROW_COUNT = 48;
+const GRID_WIDTH_LIMIT = 460;
+// The total stands in the sea north-west of the tiles, which leaves it this much room to grow.
+const TOTAL_MAX_FONT_SCALE = 1.15;
+
+/** The nine region tiles, with the national total and the link to the inner shrines in the sea around them. */
+export function Archipelago(): ReactElement {
+  const gridWidth = Math.min(useContentWidth(), GRID_WIDTH_LIMIT);
+  const cellSize = (gridWidth + TILE_GAP) / GRID_COLUMN_COUNT;
+  return (
+    <YStack position="relative" self="center" width={gridWidth} height={GRID_ROW_COUNT * cellSize}>
+      <NationalTotal />
+      <YStack position="absolute" r={0} b={TILE_GAP + 34}>
+        <WavePattern width={22 * cellSize} />
+      </YStack>
+      {REGIONS.map((region) => (
+        <RegionTile key={region.id} region={region} cellSize={cellSize} />
+      ))}
+      <InnerShrineLink />
+    </YStack>
+  );
+}
+
+function NationalTotal(): ReactElement {
+  const progress = useProgress(SHRINES);
+  return (
+    <YStack self="flex-start" pl={4}>
+      <MinchoText
+        role="heading"
+        size="title"
+        fontSize={24}
+        letterSpacing={2}
+        maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}
+      >
+        諸国一の宮
+      </MinchoText>
+      <YStack
+        accessible
+        role="img"
+        aria-label={`${describeProgress(progress)}、御朱印${progress.seal}社、行きたい${progress.wanted}社`}
+      >
+        <XStack items="baseline" gap={6}>
+          <MinchoText fontSize={60} lineHeight={72} allowFontScaling={false}>
+            {progress.visited}
+          </MinchoText>
+          <MinchoText size="title" fontSize={20} secondary maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}>
+            / {progress.total}
+          </MinchoText>
+        </XStack>
+        <XStack gap={16}>
+          {(['seal', 'wanted'] as const).map((flag) => (
+            <XStack key={flag} items="center" gap={5}>
+              <FlagIcon flag={flag} size={15} />
+              <BodyText size="footnote" secondary maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}>
+                {progress[flag]}
+              </BodyText>
+            </XStack>
+          ))}
+        </XStack>
+      </YStack>
+    </YStack>
+  );
+}
+
+function InnerShrineLink(): ReactElement {
+  return (
+    <Touchable
+      label="奥宮・奥の院の一覧"
+      style={{ position: 'absolute', right: 0, bottom: TILE_GAP }}
+      onPress={() => router.push('/inner-shrines')}
+    >
+      <XStack
+        items="center"
+        gap={8}
+        minH="$touchTarget"
+        pl={16}
+        pr={10}
+        rounded="$pill"
+        bg="$surface"
+        boxShadow={TILE_SHADOW}
+      >
+        <Icon icon={Mountain} color="accent" size={18} />
+        <MinchoText maxFontSizeMultiplier={1.5}>奥宮・奥の院</MinchoText>
+        <Icon icon={ChevronRight} color="unmarked" size={16} />
+      </XStack>
+    </Touchable>
+  );
+}

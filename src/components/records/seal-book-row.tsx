@@ -1,0 +1,57 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { openPhotoViewer } from '@/components/photo/open-photo-viewer';
+import { PhotoThumbnail } from '@/components/photo/photo-thumbnail';
+import { openShrine } from '@/components/shrine/open-shrine';
+import { ProvinceSeal } from '@/components/shrine/province-seal';
+import { useContentWidth } from '@/components/ui/screen-layout';
+import { BodyText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useShrineRecord } from '@/hooks/use-notebook';
+import type { Shrine } from '@/lib/catalog-types';
+import { describeFlags, getShrineState } from '@/lib/flags';
+import { formatCaptionName, formatProvinceStem } from '@/lib/shrine-labels';
+
+export const SEALS_PER_ROW = 4;
+const SIDE_PADDING = 6;
+// A collected seal is set a little askew, as if stamped by hand.
+const TILTS = ['-2deg', '1.5deg', '-1deg', '2.5deg', '1deg'];
+
+export type SealBookEntry = { shrine: Shrine; photoId?: string };
+
+export function SealBookRow({ entries }: { entries: readonly SealBookEntry[] }): ReactElement {
+  const cellWidth = Math.floor((useContentWidth() - 2 * SIDE_PADDING) / SEALS_PER_ROW);
+  return (
+    <XStack px={SIDE_PADDING} py={10}>
+      {/* Index keys let the list recycle a row's cells. */}
+      {entries.map((entry, index) => (
+        <SealBookCell key={index} {...entry} width={cellWidth} />
+      ))}
+    </XStack>
+  );
+}
+
+function SealBookCell({ shrine, photoId, width }: SealBookEntry & { width: number }): ReactElement {
+  const record = useShrineRecord(shrine.id);
+  const state = getShrineState(record);
+  const size = Math.round(width * 0.76);
+  const tilt = state === 'seal' ? TILTS[shrine.reading.length % TILTS.length] : undefined;
+  return (
+    <Touchable
+      label={`${shrine.nameJa}、${photoId ? '御朱印の写真' : describeFlags(record)}`}
+      style={{ width, alignItems: 'center', justifyContent: 'flex-start', gap: 5 }}
+      onPress={() => (photoId ? openPhotoViewer(photoId) : openShrine(shrine.id))}
+    >
+      {photoId ? (
+        <PhotoThumbnail photoId={photoId} size={size} />
+      ) : (
+        <YStack rotate={tilt}>
+          <ProvinceSeal provinceStem={formatProvinceStem(shrine)} state={state} size={size} />
+        </YStack>
+      )}
+      <BodyText size="caption" lineHeight={15} secondary text="center">
+        {formatCaptionName(shrine)}
+      </BodyText>
+    </Touchable>
+  );
+}

@@ -1,0 +1,42 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+import { FlagIcon } from '@/components/shrine/flag-icons';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { useProgress } from '@/hooks/use-notebook';
+import { SHRINES } from '@/lib/catalog';
+import { ProgressRing } from './progress-ring';
+
+export function SummaryCard(): ReactElement {
+  const progress = useProgress(SHRINES);
+  return (
+    <Card padded flexDirection="row" items="center" gap={18}>
+      <ProgressRing progress={progress} />
+      <YStack flex={1} gap={2}>
+        <CountRow icon={<FlagIcon flag="seal" size={17} />} label="御朱印" count={progress.seal} />
+        <CountRow icon={<FlagIcon flag="wanted" size={17} />} label="行きたい" count={progress.wanted} />
+        <CountRow
+          icon={<Icon icon={Compass} color="textSecondary" size={17} />}
+          label="満願まで"
+          count={progress.total - progress.visited}
+        />
+      </YStack>
+    </Card>
+  );
+}
+
+function CountRow({ icon, label, count }: { icon: ReactElement; label: string; count: number }): ReactElement {
+  return (
+    <XStack accessible role="img" aria-label={`${label}${count}社`} items="center" gap={8}>
+      {icon}
+      <BodyText flex={1} size="footnote" secondary>
+        {label}
+      </BodyText>
+      <MinchoText size="title" fontSize={21} maxFontSizeMultiplier={1.5}>
+        {count}
+      </MinchoText>
+    </XStack>
+  );
+}

@@ -1,0 +1,47 @@
+import { XStack, YStack } from '@tamagui/stacks';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ProvinceMark } from '@/components/shrine/province-seal';
+import { Icon } from '@/components/ui/icon';
+import { BodyText, MinchoText } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { openVisitEditor } from '@/components/visit/open-visit-editor';
+import { useShrineRecord } from '@/hooks/use-notebook';
+import type { Shrine } from '@/lib/catalog-types';
+import { getShrineState } from '@/lib/flags';
+import type { Visit } from '@/lib/rows';
+import { formatProvinceAndPrefecture, formatProvinceStem } from '@/lib/shrine-labels';
+import { formatDate, formatMonthAndDay } from '@/lib/visit-date';
+
+type Props = { shrine: Shrine; visit?: Visit };
+
+/** Opens the visit's editor, or adds a visit to a shrine that has none. */
+export function TimelineRow({ shrine, visit }: Props): ReactElement {
+  const state = getShrineState(useShrineRecord(shrine.id));
+  const { fontScale } = useWindowDimensions();
+  const date = visit?.date;
+  const label = [shrine.nameJa, date ? formatDate(date) : '日付未設定', visit?.note].filter(Boolean).join('、');
+  return (
+    <Touchable label={label} onPress={() => openVisitEditor(shrine.id, visit?.id)}>
+      <XStack items="center" gap={10} px="$cardPadding" py={10}>
+        <YStack width={58 * Math.min(fontScale, 1.4)}>
+          {date ? (
+            <BodyText size="footnote" fontSize={12} secondary bold>
+              {formatMonthAndDay(date) || '月日不明'}
+            </BodyText>
+          ) : (
+            <Icon icon={CalendarPlus} color="unmarked" size={18} />
+          )}
+        </YStack>
+        <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={state} size={38} />
+        <YStack flex={1}>
+          <MinchoText fontSize={16}>{shrine.nameJa}</MinchoText>
+          <BodyText size="footnote" fontSize={12} secondary numberOfLines={1}>
+            {visit?.note ?? formatProvinceAndPrefecture(shrine)}
+          </BodyText>
+        </YStack>
+      </XStack>
+    </Touchable>
+  );
+}

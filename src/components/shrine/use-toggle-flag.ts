@@ -1,0 +1,56 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { dismissToast, showToast } from '@/components/ui/toast';
+import { useServices, useStores } from '@/hooks/use-app-context';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useSaveChanges } from '@/hooks/use-save-changes';
+import { setFlags } from '@/lib/flags';
+import { getLiveRows, getRecord } from '@/lib/notebook';
+import type { Flag } from '@/lib/rows';
+import { formatDate, getToday } from '@/lib/visit-date';
+import { saveVisit } from '@/lib/visit-edits';
+
+/** Returns the handler of the three toggles, with the confirmation and the offer to record today's date. */
+export function useToggleFlag(shrineId: string): (flag: Flag) => Promise<void> {
+  const { createUuid } = useServices();
+  const { notebookStore } = useStores();
+  const saveChanges = useSaveChanges();
+  const confirm = useConfirm();
+
+  function recordToday(): void {
+    const date = getToday();
+    const errorMessage = saveChanges((notebook, nowMs) =>
+      saveVisit(notebook, { id: createUuid(), shrineId, date }, nowMs),
+    );
+    showToast(errorMessage ?? `${formatDate(date)}の参拝を記録しました`);
+  }
+
+  function offerToRecordToday(): void {
+    const today = getToday();
+    const visits = getLiveRows(notebookStore.getState().notebook.visits);
+    if (visits.some((visit) => visit.shrineId === shrineId && visit.date === today)) return;
+    showToast('参拝済みにしました', { label: '今日の日付を記録', onPress: recordToday });
+  }
+
+  function confirmClearingSeal(): Promise<boolean> {
+    return confirm({
+      title: '参拝済みを取り消しますか？',
+      message: '御朱印の印も外れます。参拝日と写真は残ります。',
+      confirmLabel: '取り消す',
+    });
+  }
+
+  return async (flag) => {
+    const record = getRecord(notebookStore.getState().notebook, shrineId);
+    const isTurningOn = !record[flag];
+    if (flag === 'visited' && record.seal && !(await confirmClearingSeal())) return;
+
+    const errorMessage = saveChanges((notebook, nowMs) => ({
+      records: [setFlags(getRecord(notebook, shrineId), { [flag]: isTurningOn }, nowMs)],
+    }));
+    if (errorMessage) return showToast(errorMessage);
+
+    void (flag === 'seal' && isTurningOn ? impactAsync(ImpactFeedbackStyle.Heavy) : selectionAsync());
+    if (flag === 'visited' && !isTurningOn) dismissToast();
+    else if (flag !== 'wanted' && !record.visited) offerToRecordToday();
+  };
+}
