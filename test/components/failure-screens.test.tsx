@@ -1,8 +1,87 @@
 import { screen } from '@testing-library/react-native';
+import { NOTEBOOK_KEY } from '@/store/notebook-store';
 import { renderApp } from '../support/render-app';
+import { createTestServices } from '../support/test-services';
 
-test('an unknown route shows the not-found screen', async () => {
-  await renderApp('/missing');
+test.each([
+  ['/missing', 'ページが見つかりません'],
+  ['/shrines/missing', '神社が見つかりません'],
+  ['/inner-shrines/missing', '奥宮の記事が見つかりません'],
+])('%s shows 「%s」', async (url, expected) => {
+  await renderApp(url);
 
-  expect(await screen.findByText('ページが見つかりません')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('the not-found screen leads to 探す', async () => {
+  const { press } = await renderApp('/missing');
+
+  await press('button', '一の宮を探す');
+
+  expect(await screen.findByText('諸国一の宮')).toBeOnTheScreen();
+});
+
+test('a failed write is shown and leaves the toggle off', async () => {
+  const { press, services } = await renderApp('/shrines/izumo-izumo');
+  services.storage.isFull = true;
+
+  await press('switch', '御朱印');
+
+  expect(await screen.findByText(/^保存できませんでした/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: '御朱印' })).not.toBeChecked();
+});
+
+describe('unreadable stored data', () => {
+  function renderUnreadable() {
+    const services = createTestServices();
+    services.storage.set(NOTEBOOK_KEY, '{"version":');
+    return renderApp('/', { services });
+  }
+
+  test('can be shared as it is', async () => {
+    const { press, services } = await renderUnreadable();
+
+    await press('button', 'データを書き出して保管');
+
+    expect(services.files.sharedFiles.map((file) => file.text)).toEqual(['{"version":']);
+  });
+
+  test('gives way to a new notebook after confirmation', async () => {
+    const { press, answerDialog } = await renderUnreadable();
+
+    await press('button', '新しい記録帳で始める');
+    await answerDialog('始める');
+
+    expect(await screen.findByText('諸国一の宮')).toBeOnTheScreen();
+  });
+});
+
+describe('a render error', () => {
+  async function crashVisitEditor() {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const DatePicker = jest.fn((): never => {
+      throw new Error('The date picker failed to render.');
+    });
+    const app = await renderApp('/shrines/izumo-izumo', { services: { ...createTestServices(), DatePicker } });
+    await app.press('button', '参拝日を追加');
+    await screen.findByText('画面を表示できませんでした');
+    return { ...app, DatePicker };
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is reported as a crash', async () => {
+    const { services } = await crashVisitEditor();
+
+    expect(services.eventCollector.batches.flat()).toContainEqual(expect.objectContaining({ kind: 'crash', count: 1 }));
+  });
+
+  test('can be retried', async () => {
+    const { press, DatePicker } = await crashVisitEditor();
+    DatePicker.mockReturnValue(null as never);
+
+    await press('button', 'もう一度開く');
+
+    expect(screen.queryByText('画面を表示できませんでした')).not.toBeOnTheScreen();
+  });
 });

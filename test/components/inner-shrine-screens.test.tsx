@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { getSources, INNER_SHRINES } from '@/lib/catalog';
+import type { InnerShrine } from '@/lib/catalog-types';
+import { renderApp } from '../support/render-app';
+
+async function openArticle(isMatch: (innerShrine: InnerShrine) => boolean) {
+  const article = INNER_SHRINES.find(isMatch)!;
+  return { article, ...(await renderApp(`/inner-shrines/${article.id}`)) };
+}
+
+test('the list is filtered by reachability', async () => {
+  const { press } = await renderApp('/inner-shrines');
+
+  await press('radio', '立入不可');
+
+  const noEntryCount = INNER_SHRINES.filter(({ reachability }) => reachability === 'noEntry').length;
+  expect(screen.getAllByRole('button', { name: /、立入不可、/ })).toHaveLength(noEntryCount);
+  expect(screen.queryByRole('button', { name: /で参拝、/ })).not.toBeOnTheScreen();
+});
+
+test('a missing time reads 未確認', async () => {
+  await openArticle(({ timeRequired }) => timeRequired === undefined);
+
+  expect(await screen.findByText('未確認')).toBeOnTheScreen();
+});
+
+test.each([
+  ['disputed', '諸説あり'],
+  ['tradition', '伝承'],
+  ['likely', '有力'],
+  ['established', '定説'],
+])('a %s claim is labelled %s', async (certainty, label) => {
+  const { article } = await openArticle(({ history }) => history.some((claim) => claim.certainty === certainty));
+
+  const claimCount = article.history.filter((claim) => claim.certainty === certainty).length;
+  expect(await screen.findAllByText(label)).toHaveLength(claimCount);
+});
+
+test('a source opens its URL', async () => {
+  const { article, user, services } = await openArticle(({ id }) => id === 'noto-keta-okumiya');
+  const [source] = getSources(article.sourceIds);
+
+  await user.press(await screen.findByText(source!.title));
+
+  expect(services.links.openInAppBrowser).toHaveBeenCalledWith(source!.url);
+});

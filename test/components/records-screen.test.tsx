@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
+import {
+  createCompleteNotebook,
+  createInProgressNotebook,
+  createSampleRecord,
+  createSampleUuid,
+} from '../../dev/sample-notebooks';
+import { renderApp } from '../support/render-app';
+
+const renderInProgress = (url = '/records') => renderApp(url, { notebook: createInProgressNotebook() });
+const createHokkaidoNotebook = () =>
+  putRows(EMPTY_NOTEBOOK, { records: [createSampleRecord('ezo-hokkaido', { seal: true })] });
+
+test.each(['109社中38社を参拝', '御朱印31社', '行きたい6社', '満願まで71社'])('the summary shows %s', async (name) => {
+  await renderInProgress();
+
+  expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+});
+
+test('a region bar opens that region', async () => {
+  const { press } = await renderInProgress();
+
+  await press('button', '四国、4社中0社を参拝');
+
+  expect(await screen.findByRole('button', { name: /^土佐神社、土佐国/ })).toBeOnTheScreen();
+});
+
+test("a timeline row opens that visit's editor", async () => {
+  const { press } = await renderInProgress();
+  await press('tab', '年表');
+
+  await press('button', /^鹿島神宮、2024年11月3日/);
+
+  expect(await screen.findByDisplayValue('朝いちばんの奥参道。要石まで歩いた。')).toBeOnTheScreen();
+});
+
+test('an undated shrine opens the editor for a new visit', async () => {
+  const { press } = await renderApp('/records', { notebook: createHokkaidoNotebook() });
+  await press('tab', '年表');
+
+  await press('button', '北海道神宮、日付未設定');
+
+  expect(await screen.findByRole('button', { name: '保存' })).toBeOnTheScreen();
+});
+
+test('the seal book marks only a completed region', async () => {
+  const { press } = await renderApp('/records', { notebook: createHokkaidoNotebook() });
+
+  await press('tab', '朱印帳');
+
+  expect(screen.getAllByText('全社参拝')).toHaveLength(1);
+});
+
+test("the seal book shows a shrine's photo in place of its seal", async () => {
+  const timestamp = '2027-01-01T00:00:00.000Z';
+  const photo = {
+    id: createSampleUuid(1),
+    shrineId: 'ezo-hokkaido',
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    deleted: false,
+  };
+  const { press } = await renderApp('/records', { notebook: putRows(createHokkaidoNotebook(), { photos: [photo] }) });
+
+  await press('tab', '朱印帳');
+
+  expect(screen.getByRole('button', { name: '北海道神宮、御朱印の写真' })).toBeOnTheScreen();
+});
+
+test.each(['満願', '2011年1月1日', '2025年12月28日'])('109/109 shows %s', async (text) => {
+  await renderApp('/records', { notebook: createCompleteNotebook() });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('探す links to the whole 行きたい list', async () => {
+  const { press } = await renderInProgress('/');
+
+  await press('button', '行きたい一の宮をすべて見る');
+
+  expect(await screen.findAllByRole('button', { name: /、行きたい$/ })).toHaveLength(6);
+});

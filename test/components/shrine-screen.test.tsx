@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { findShrine, getSources } from '@/lib/catalog';
+import { getLiveRows } from '@/lib/notebook';
+import { getToday } from '@/lib/visit-date';
+import { createInProgressNotebook } from '../../dev/sample-notebooks';
+import { renderApp } from '../support/render-app';
+
+const KASHIMA = findShrine('hitachi-kashima')!;
+const KASHIMA_URL = `/shrines/${KASHIMA.id}`;
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('turning 参拝済み off on a shrine with a seal', () => {
+  async function answerConfirmation(answer: string) {
+    const { press, answerDialog, getStoredNotebook } = await renderApp(KASHIMA_URL, {
+      notebook: createInProgressNotebook(),
+    });
+    await press('switch', '参拝済み');
+    await answerDialog(answer);
+    return getStoredNotebook().records.get(KASHIMA.id);
+  }
+
+  test('clears both flags when confirmed', async () => {
+    expect(await answerConfirmation('取り消す')).toMatchObject({ visited: false, seal: false });
+  });
+
+  test('changes nothing when cancelled', async () => {
+    expect(await answerConfirmation('キャンセル')).toMatchObject({ visited: true, seal: true });
+  });
+
+  test('keeps the visit dates on the screen', async () => {
+    await answerConfirmation('取り消す');
+
+    expect(screen.getByRole('button', { name: /2024年11月3日/ })).toBeOnTheScreen();
+  });
+});
+
+test('marking a shrine visited creates no visit', async () => {
+  const { press, getStoredNotebook } = await renderApp(KASHIMA_URL);
+
+  await press('switch', '参拝済み');
+
+  expect(getStoredNotebook().visits.size).toBe(0);
+});
+
+test("the toast after marking records today's date", async () => {
+  const { press, getStoredNotebook } = await renderApp(KASHIMA_URL);
+  await press('switch', '参拝済み');
+
+  await press('button', '今日の日付を記録');
+
+  expect(getLiveRows(getStoredNotebook().visits)).toMatchObject([{ shrineId: KASHIMA.id, date: getToday() }]);
+});
+
+test('a verified shrine shows its access guidance', async () => {
+  await renderApp(KASHIMA_URL);
+
+  expect(await screen.findByText(KASHIMA.access.transport!)).toBeOnTheScreen();
+});
+
+test('an unverified shrine hides its access guidance and official links', async () => {
+  jest.replaceProperty(KASHIMA.access, 'verified', false);
+  await renderApp(KASHIMA_URL);
+
+  await screen.findByText('御祭神');
+
+  expect(screen.queryByText(KASHIMA.access.transport!)).not.toBeOnTheScreen();
+  expect(screen.queryByText('公式サイト')).not.toBeOnTheScreen();
+});
+
+test('the official site opens in the in-app browser', async () => {
+  const { press, services } = await renderApp(KASHIMA_URL);
+
+  await press('button', '公式サイト');
+
+  expect(services.links.openInAppBrowser).toHaveBeenCalledWith('https://kashimajingu.jp/');
+});
+
+test('expanding the sources lists all of them', async () => {
+  const { press } = await renderApp(KASHIMA_URL);
+
+  await press('button', /^すべて表示/);
+
+  expect(screen.getAllByRole('link')).toHaveLength(
+    getSources([...KASHIMA.access.sourceIds, ...KASHIMA.sourceIds]).length,
+  );
+});

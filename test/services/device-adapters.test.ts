@@ -1,0 +1,67 @@
+import { addNetworkStateListener } from 'expo-network';
+import { Alert } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+import { nativeDialogs } from '@/services/dialogs';
+import { createMmkvStorage } from '@/services/key-value-storage';
+import { nativeLifecycle } from '@/services/lifecycle';
+import { createNativeNetwork } from '@/services/network';
+
+jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: () => new Promise(() => undefined),
+}));
+
+test('MMKV recovers from a checksum error instead of discarding the data', () => {
+  createMmkvStorage();
+
+  expect(createMMKV).toHaveBeenCalledWith(expect.objectContaining({ recoveryStrategy: 'recover-on-error' }));
+});
+
+describe('the native dialog', () => {
+  function openDialog() {
+    const alert = jest.spyOn(Alert, 'alert');
+    const choice = nativeDialogs.choose({ title: '削除しますか？', options: [{ value: 'delete', label: '削除' }] });
+    const [, , buttons, options] = alert.mock.lastCall!;
+    return { choice, buttons, options };
+  }
+
+  test('resolves to the value of the pressed button', async () => {
+    const { choice, buttons } = openDialog();
+
+    buttons?.find((button) => button.text === '削除')?.onPress?.();
+
+    expect(await choice).toBe('delete');
+  });
+
+  test('resolves to undefined when Android dismisses it', async () => {
+    const { choice, options } = openDialog();
+
+    options?.onDismiss?.();
+
+    expect(await choice).toBeUndefined();
+  });
+});
+
+test.each([
+  [{ isConnected: false }, false],
+  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: true, isInternetReachable: true }, true],
+  [{}, true],
+])('the network state %j maps to isOnline %s', (state, expected) => {
+  const network = createNativeNetwork();
+
+  jest.mocked(addNetworkStateListener).mock.lastCall?.[0](state);
+
+  expect(network.isOnline()).toBe(expected);
+});
+
+test('a fatal error reaches the listener before the previous handler', () => {
+  const calls: string[] = [];
+  ErrorUtils.setGlobalHandler(() => calls.push('previous'));
+  nativeLifecycle.subscribeToFatalError(() => calls.push('listener'));
+
+  ErrorUtils.getGlobalHandler()(new Error('Fatal error.'), true);
+
+  expect(calls).toEqual(['listener', 'previous']);
+});
