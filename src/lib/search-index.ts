@@ -33,7 +33,8 @@ export type SearchTerm = {
   synonyms: string[];
 };
 
-export type IndexEntry = { shrine: Shrine; terms: SearchTerm[] };
+/** `joinedText` holds every folded string of `terms`, so that one scan can rule a shrine out. */
+export type IndexEntry = { shrine: Shrine; terms: SearchTerm[]; joinedText: string };
 
 // These patterns apply to folded text, which has no small kana.
 const SHRINE_SUFFIX = /(神社|大社|神宮|じんじや|たいしや|じんぐう)$/;
@@ -106,7 +107,11 @@ function buildSearchIndex(): IndexEntry[] {
     ...deityTerms.map((term) => term.stems),
   ]);
   for (const term of deityTerms) term.synonyms = groupsByStem.get(term.stems[0] ?? '') ?? [];
-  return entries;
+  return entries.map(({ shrine, terms }) => ({
+    shrine,
+    terms,
+    joinedText: terms.flatMap((term) => [...term.keys, ...term.synonyms, ...term.looseReadings]).join(' '),
+  }));
 }
 
 let searchIndex: readonly IndexEntry[] | undefined;

@@ -5,8 +5,8 @@ import { foldWidth } from './text-width';
 /** Longer than any name with its address. The rest of a query is ignored, which bounds the work for a long paste. */
 const QUERY_LENGTH_LIMIT = 100;
 
-// What a romaji IME shows after Japanese text before the next kana is complete: m, sh, ky, tt or ssh.
-const UNFINISHED_ROMAJI = /([^ -~] *)([b-df-hj-np-tv-z])\2?[hsy]?$/i;
+// What a romaji IME shows before the next kana is complete: m, sh, ky, tt or ssh.
+const UNFINISHED_ROMAJI = /(^|[^ -~] *)([b-df-hj-np-tv-z])\2?[hsy]?$/i;
 const WORD_SEPARATOR = /[\s、,]+/;
 // 一宮市 and 一宮町 are municipalities. The group makes `split` keep the word.
 const ICHINOMIYA = /(新?一宮(?![市町])|(?:しん)?いちのみや(?!し|まち))/;
@@ -19,6 +19,11 @@ export function parseQuery(query: string): string[] {
     .split(WORD_SEPARATOR)
     .flatMap((word) => foldText(word).split(ICHINOMIYA))
     .filter((word) => word !== '');
+}
+
+/** Reports whether `query` has nothing to search for yet: only spaces, punctuation or unfinished romaji. */
+export function isBlankQuery(query: string): boolean {
+  return parseQuery(query).length === 0;
 }
 
 /** Reports whether `word` is 一宮, which describes every shrine in the catalogue. */

@@ -1,5 +1,6 @@
 import { getRegionShrines } from './catalog';
 import type { NamedReading } from './catalog-types';
+import { formatProvinceStem } from './shrine-labels';
 
 /** Well-known deities that several shrines of the catalogue enshrine. Each `name` is a query. */
 export const SUGGESTED_DEITIES: readonly NamedReading[] = [
@@ -15,6 +16,9 @@ export const SUGGESTED_DEITIES: readonly NamedReading[] = [
 ];
 
 /** Returns each old province of a region once, in catalogue order. */
-export function listOldProvinces(regionId: string): string[] {
-  return [...new Set(getRegionShrines(regionId).map((shrine) => shrine.oldProvince))];
+export function listOldProvinces(regionId: string): { name: string; stem: string }[] {
+  const stemsByName = new Map(
+    getRegionShrines(regionId).map((shrine) => [shrine.oldProvince, formatProvinceStem(shrine)]),
+  );
+  return [...stemsByName].map(([name, stem]) => ({ name, stem }));
 }

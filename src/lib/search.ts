@@ -15,8 +15,14 @@ export type SearchMatch = { field: SearchFieldName; text: string; word: string }
 
 export type SearchResult = { shrine: Shrine; matches: SearchMatch[] };
 
-/** `stems` holds the word without the suffix of each field, in the order of `SEARCH_FIELDS`. */
-type QueryWord = { text: string; unvoicedText: string; stems: string[] };
+type QueryWord = {
+  text: string;
+  unvoicedText: string;
+  /** `text` without the suffix of each field, in the order of `SEARCH_FIELDS`. */
+  stems: string[];
+  /** A prefix of `text` and of all its `stems`. */
+  shortestStem: string;
+};
 
 /** A lower rank is listed first. */
 type Ranked<Value> = { value: Value; rank: number };
@@ -28,6 +34,12 @@ const DESCRIPTIVE_FIELDS = new Set<SearchFieldName>(['deity', 'mountain', 'inner
 // Shorter words would match by chance.
 const SYNONYM_PREFIX_MIN_LENGTH = 2;
 const LOOSE_READING_MIN_LENGTH = 4;
+
+function createQueryWord(text: string): QueryWord {
+  const stems = SEARCH_FIELDS.map((field) => removeSuffix(text, field));
+  const shortestStem = text.slice(0, Math.min(...stems.map((stem) => stem.length)));
+  return { text, unvoicedText: removeVoicing(text), stems, shortestStem };
+}
 
 function isVariant({ stems, synonyms, looseReadings }: SearchTerm, word: QueryWord, wordStem: string): boolean {
   const { text, unvoicedText } = word;
@@ -50,7 +62,8 @@ function getMatchLevel(term: SearchTerm, word: QueryWord, wordStem: string): num
 }
 
 /** The match level decides first, then the field. */
-function findBestMatch(terms: readonly SearchTerm[], word: QueryWord): Ranked<SearchMatch> | undefined {
+function findBestMatch({ terms, joinedText }: IndexEntry, word: QueryWord): Ranked<SearchMatch> | undefined {
+  if (!joinedText.includes(word.shortestStem) && !joinedText.includes(word.unvoicedText)) return undefined;
   let bestMatch: Ranked<SearchMatch> | undefined;
   for (const term of terms) {
     const fieldIndex = SEARCH_FIELDS.indexOf(term.field);
@@ -63,24 +76,20 @@ function findBestMatch(terms: readonly SearchTerm[], word: QueryWord): Ranked<Se
   return bestMatch;
 }
 
-function matchEntry({ shrine, terms }: IndexEntry, words: readonly QueryWord[]): Ranked<SearchResult> | undefined {
+function matchEntry(entry: IndexEntry, words: readonly QueryWord[]): Ranked<SearchResult> | undefined {
   const matches: SearchMatch[] = [];
   let rank = 0;
   for (const word of words) {
-    const match = findBestMatch(terms, word);
+    const match = findBestMatch(entry, word);
     if (!match && !isIchinomiyaWord(word.text)) return undefined;
     if (match && !matches.some(({ text }) => text === match.value.text)) matches.push(match.value);
     rank += match?.rank ?? UNMATCHED_RANK;
   }
-  return { value: { shrine, matches }, rank };
+  return { value: { shrine: entry.shrine, matches }, rank };
 }
 
 function searchWords(words: readonly string[]): SearchResult[] {
-  const queryWords = words.map((text) => ({
-    text,
-    unvoicedText: removeVoicing(text),
-    stems: SEARCH_FIELDS.map((field) => removeSuffix(text, field)),
-  }));
+  const queryWords = words.map(createQueryWord);
   return getSearchIndex()
     .flatMap((entry) => matchEntry(entry, queryWords) ?? [])
     .sort((first, second) => first.rank - second.rank)

@@ -115,10 +115,10 @@ describe('import', () => {
   test.each([
     [/20MBまで/, { ...createPickedFile(SAMPLE_TEXT), byteCount: IMPORT_SIZE_LIMIT_BYTES + 1 }],
     [/途中で切れている/, createPickedFile(SAMPLE_TEXT.slice(0, -20))],
-    [/ほかのアプリのデータ/, createExportFile({ app: 'another-app' })],
+    [/ほかのアプリのファイル/, createExportFile({ app: 'another-app' })],
     [/アプリを最新版に/, createExportFile({ schema: 2 })],
     [/参拝の記録（visits）がない/, createExportFile({ visits: undefined })],
-    [/鹿島神宮の参拝日（date）/, createExportFile({ visits: invalidVisits })],
+    [/1件目（鹿島神宮）は、参拝日（date）/, createExportFile({ visits: invalidVisits })],
     [/500件まで/, createExportFile({ records: tooManyRecords })],
   ])('a refusal says %s and changes nothing', async (expectedMessage, file) => {
     const { getStoredNotebook } = await chooseFile(file);

@@ -32,6 +32,15 @@ test('slow composition across the debounce never remounts the field or writes to
   expect(field).toHaveDisplayValue('かしま');
 });
 
+test('the first romaji letter keeps the suggestions on screen', async () => {
+  await renderApp('/search');
+
+  await changeText('ｋ');
+  await advanceTime(400);
+
+  expect(screen.getByText('祭神から探す')).toBeOnTheScreen();
+});
+
 test('two shrines with one name each show their own state', async () => {
   const records = [createSampleRecord('nagato-sumiyoshi', { seal: true })];
   await renderApp('/search', { notebook: putRows(EMPTY_NOTEBOOK, { records }) });

@@ -102,7 +102,7 @@ describe('suggestions', () => {
   });
 
   test('an old province lists exactly its shrines', () => {
-    for (const oldProvince of REGIONS.flatMap((region) => listOldProvinces(region.id))) {
+    for (const { name: oldProvince } of REGIONS.flatMap((region) => listOldProvinces(region.id))) {
       const expectedIds = SHRINES.filter((shrine) => shrine.oldProvince === oldProvince).map(({ id }) => id);
 
       expect(searchIds(oldProvince)).toEqual(expectedIds);

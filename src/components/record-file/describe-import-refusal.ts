@@ -19,15 +19,15 @@ const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'inva
     message: '書き出したJSONファイルを端末に保存してから、もう一度選んでください。',
   },
   empty: { title: 'ファイルが空です', message: EXPORT_AGAIN },
-  notJson: { title: 'UTF-8のJSONファイルではありません', message: CHOOSE_EXPORT },
+  notJson: { title: '形式が違うファイルです', message: `UTF-8のJSONではありません。${CHOOSE_EXPORT}` },
   malformed: {
     title: 'ファイルが壊れています',
     message: `途中で切れているか、JSONの書式が崩れています。${EXPORT_AGAIN}`,
   },
   encoding: { title: '文字化けしています', message: `文字コードをUTF-8にして保存し直すか、${EXPORT_AGAIN}` },
   otherApp: {
-    title: 'いちのみちのファイルではありません',
-    message: `ほかのアプリのデータは読み込めません。${CHOOSE_EXPORT}`,
+    title: 'ほかのアプリのファイルです',
+    message: `いちのみちの${CHOOSE_EXPORT}`,
   },
   newerSchema: {
     title: '新しい形式のファイルです',
@@ -54,11 +54,11 @@ const FIELD_PROBLEMS: Record<ImportedField, string> = {
 
 function describeInvalidRow({ table, rowIndex, field, shrineId = '' }: InvalidRowRefusal): RefusalText {
   const shrine = findShrine(shrineId);
-  const subject = shrine ? `${shrine.nameJa}の` : '';
+  const rowLabel = `${TABLE_LABELS[table]}の${rowIndex + 1}件目${shrine ? `（${shrine.nameJa}）` : ''}`;
   const problem = field ? FIELD_PROBLEMS[field] : '記録の形になっていません';
   return {
-    title: `${TABLE_LABELS[table]}の${rowIndex + 1}件目に誤りがあります`,
-    message: `${subject}${problem}。ファイルを直すか、${EXPORT_AGAIN}`,
+    title: '記録に誤りがあります',
+    message: `${rowLabel}は、${problem}。ファイルを直すか、${EXPORT_AGAIN}`,
   };
 }
 
@@ -66,7 +66,7 @@ export function describeImportRefusal(refusal: ImportRefusal): RefusalText {
   if (refusal.cause === 'invalidRow') return describeInvalidRow(refusal);
   if (refusal.cause !== 'invalidKey') return FILE_REFUSALS[refusal.cause];
   return {
-    title: 'ファイルに必要な項目がありません',
+    title: '必要な項目がありません',
     message: `${KEY_LABELS[refusal.key]}（${refusal.key}）がないか、正しくありません。${EXPORT_AGAIN}`,
   };
 }

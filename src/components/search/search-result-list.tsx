@@ -38,7 +38,11 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
         ) : undefined
       }
       ListEmptyComponent={
-        <EmptyState icon={SearchX} title={NO_RESULT_TITLE} message={'言葉を短くするか、\nひらがなでお試しください。'} />
+        <EmptyState
+          icon={SearchX}
+          title={NO_RESULT_TITLE}
+          message={'言葉を短くするか、\n地名や祭神でお試しください。'}
+        />
       }
       // A new query starts at its best result, not at a row that the previous query also listed.
       maintainVisibleContentPosition={{ disabled: true }}

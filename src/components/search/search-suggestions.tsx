@@ -27,12 +27,14 @@ export function SearchSuggestions({ onSelect }: Props): ReactElement {
             <Touchable
               key={name}
               label={`${name}、${reading}`}
-              style={{ flexGrow: 1, minWidth: '30%' }}
+              style={{ flexGrow: 1, flexBasis: '30%' }}
               onPress={() => onSelect(name)}
             >
-              <Card items="center" px={6} py={10}>
-                <MinchoText size="rowTitle">{name}</MinchoText>
-                <BodyText size="caption" secondary>
+              <Card grow={1} items="center" px={4} py={10}>
+                <MinchoText size="rowTitle" text="center">
+                  {name}
+                </MinchoText>
+                <BodyText size="caption" secondary text="center">
                   {reading}
                 </BodyText>
               </Card>
@@ -58,10 +60,10 @@ function RegionProvinces({ region, onSelect }: Props & { region: Region }): Reac
         {region.nameJa}
       </BodyText>
       <XStack flex={1} flexWrap="wrap" columnGap={6}>
-        {listOldProvinces(region.id).map((oldProvince) => (
-          <Touchable key={oldProvince} label={oldProvince} onPress={() => onSelect(oldProvince)}>
-            <YStack px={12} py={6} rounded="$pill" bg="$screenBackground">
-              <MinchoText>{oldProvince}</MinchoText>
+        {listOldProvinces(region.id).map(({ name, stem }) => (
+          <Touchable key={name} label={name} onPress={() => onSelect(name)}>
+            <YStack minW={62} items="center" px={10} py={6} rounded="$pill" bg="$screenBackground">
+              <MinchoText>{stem}</MinchoText>
             </YStack>
           </Touchable>
         ))}

@@ -5,6 +5,7 @@ import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/screen-layout';
 import { TextButton } from '@/components/ui/text-button';
+import { isBlankQuery } from '@/lib/search-query';
 import { SearchField } from './search-field';
 import { SEARCH_PLACEHOLDER } from './search-link';
 import { SearchResultList } from './search-result-list';
@@ -37,7 +38,7 @@ export function ShrineSearchScreen(): ReactElement {
         </YStack>
         <TextButton variant="plain" label="閉じる" onPress={() => router.back()} />
       </XStack>
-      {query.trim() === '' ? <SearchSuggestions onSelect={selectSuggestion} /> : <SearchResultList query={query} />}
+      {isBlankQuery(query) ? <SearchSuggestions onSelect={selectSuggestion} /> : <SearchResultList query={query} />}
     </KeyboardAvoidingView>
   );
 }
