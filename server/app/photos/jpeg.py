@@ -6,7 +6,7 @@ from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 from app.errors import ApiError, ErrorCode
 
 # Bounds the memory of decoding. The app sends at most 2,048 px.
-MAX_SIDE_PIXELS = 4096
+MAX_SIDE_PIXELS = 2560
 # The JFIF header, the colour profile and Adobe's colour transform say nothing about the owner.
 RENDERING_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0", b"Adobe")
 TRANSFORMING_ORIENTATIONS = range(2, 9)

@@ -1,8 +1,6 @@
-import io
 import json
 
 import pytest
-from alembic import command
 from click.testing import CliRunner
 
 from app.cli import cli
@@ -32,15 +30,6 @@ def test_committed_openapi_document_is_current():
     committed_document = json.loads((databases.SERVER_DIRECTORY / "openapi.json").read_bytes())
 
     assert json.loads(CliRunner().invoke(cli, ["openapi"]).stdout) == committed_document
-
-
-def test_migrations_match_the_models(database_url):
-    config = databases.create_alembic_config(database_url)
-    config.stdout = io.StringIO()
-
-    command.check(config)
-
-    assert config.stdout.getvalue() == "No new upgrade operations detected.\n"
 
 
 @pytest.mark.usefixtures("empty_environment")

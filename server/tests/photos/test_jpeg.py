@@ -22,7 +22,7 @@ def build_exif(orientation=1):
 
 @pytest.mark.parametrize(
     "options",
-    [{}, {"progressive": True}, {"icc_profile": b"profile"}, {"size": (4096, 8)}],
+    [{}, {"progressive": True}, {"icc_profile": b"profile"}, {"size": (2560, 8)}],
     ids=["baseline", "progressive", "colour profile", "longest side"],
 )
 def test_jpeg_without_metadata_is_unchanged(options):
@@ -70,7 +70,7 @@ def test_quality_and_colour_profile_survive_metadata_removal():
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"<html>", build_image("PNG"), build_image()[:-30], build_image(size=(4097, 8))],
+    [b"", b"<html>", build_image("PNG"), build_image()[:-30], build_image(size=(2561, 8))],
     ids=["empty", "text", "PNG", "truncated", "too wide"],
 )
 def test_unusable_file_is_refused(content):
