@@ -1,5 +1,5 @@
 import type { Shrine } from '@/lib/catalog-types';
-import { formatProvinceStem } from '@/lib/shrine-labels';
+import { formatProvinceStem, splitNameIntoLines } from '@/lib/shrine-labels';
 import type { JpegBytes } from '@/services/photo-files';
 import { drawJpeg } from './canvas-jpeg';
 
@@ -42,7 +42,7 @@ function drawStamps(context: Context, provinceStem: string): void {
 /** Draws a page of a 御朱印帳 on a table. Any integer `variantIndex` selects the colours, the angle and the date. */
 export function drawSealPicture(shrine: Shrine, variantIndex: number): JpegBytes {
   const { tableColor, paperColor, angle, date } = VARIANTS[variantIndex % VARIANTS.length] ?? VARIANTS[0];
-  const [name = ''] = shrine.nameJa.split(' ');
+  const [name = ''] = splitNameIntoLines(shrine.nameJa);
   return drawJpeg(WIDTH, HEIGHT, (context) => {
     context.fillStyle = tableColor;
     context.fillRect(0, 0, WIDTH, HEIGHT);

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Shrine } from '@/lib/catalog-types';
-import { formatProvinceAndPrefecture } from '@/lib/shrine-labels';
+import { formatProvinceAndPrefecture, splitNameIntoLines } from '@/lib/shrine-labels';
 import { VIEWER_BUTTON_SIZE, ViewerBar, ViewerButton } from './viewer-bar';
 
 type Props = { shrine: Shrine | undefined; onClose: () => void };
@@ -24,9 +24,9 @@ export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
           onPress={() => openShrine(shrine.id)}
         >
           <YStack items="center">
-            {/* A name in two parts wraps at its space, not inside a part. */}
+            {/* A long name wraps between its parts, not inside one. */}
             <XStack flexWrap="wrap" justify="center" columnGap={6}>
-              {shrine.nameJa.split(' ').map((namePart) => (
+              {splitNameIntoLines(shrine.nameJa).map((namePart) => (
                 <MinchoText key={namePart} shrink={1} size="rowTitle" text="center" color="$onPhotoBackdrop">
                   {namePart}
                 </MinchoText>
