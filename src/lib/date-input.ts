@@ -86,7 +86,7 @@ function validateDate(date: string, weekday: string | undefined, today: string):
   if (splitDate(date).year < EARLIEST_YEAR) {
     return createRefusal('tooEarly', `西暦${EARLIEST_YEAR}年より前の日付は記録できません。`);
   }
-  if (!isValidDate(date)) return createRefusal('nonexistent', `${formatDate(date)}は存在しない日付です。`);
+  if (!isValidDate(date)) return createRefusal('nonexistent', `存在しない日付です。\n（${formatDate(date)}）`);
   if (isFutureDate(date, today)) return createRefusal('future', '未来の日付は記録できません。');
   if (weekday && getPrecision(date) === 'day' && weekday !== getWeekday(date)) {
     return createRefusal('wrongWeekday', `曜日が合いません。\n${formatDate(date)}は${getWeekday(date)}曜日です。`);

@@ -17,7 +17,7 @@ async function openBulkEntry(notebook?: Notebook) {
   const app = await renderApp('/bulk-entry', { notebook });
   return {
     ...app,
-    async checkShrine(shrineName: string, dateText = '') {
+    checkShrine: async (shrineName: string, dateText = '') => {
       await typeQuery(shrineName);
       await app.press('checkbox', new RegExp(`^${shrineName}、`));
       await fireEvent.changeText(getDateInput(shrineName), dateText);
@@ -112,7 +112,7 @@ test('the seal chip records a seal', async () => {
 test('the seal switch turns on the seal of each checked row', async () => {
   const { checkShrine } = await openBulkEntry();
 
-  await fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('御朱印も一緒に記録'), 'valueChange', true);
   await checkShrine('鹿島神宮');
 
   expect(screen.getByRole('checkbox', { name: '鹿島神宮の御朱印' })).toBeChecked();
@@ -137,7 +137,7 @@ test('a refused date blocks the save and brings its row into view', async () => 
 
   await press('button', '2社を保存');
 
-  expect(screen.getByText('2019年2月30日は存在しない日付です。')).toBeOnTheScreen();
+  expect(screen.getByText(/存在しない日付です/)).toBeOnTheScreen();
   expect(getStoredNotebook().records.size).toBe(0);
 });
 

@@ -19,7 +19,7 @@ test.each(['Asia/Tokyo', 'America/Los_Angeles'])('a date does not shift in %s', 
   });
 });
 
-test('the local date is accepted while it is still tomorrow in UTC', () => {
+test('the local date is accepted while the UTC date is still the day before', () => {
   expect(parseInTimeZone('Asia/Tokyo', '2027-01-01')).toMatchObject({ date: '2027-01-01' });
 });
 

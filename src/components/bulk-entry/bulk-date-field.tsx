@@ -42,7 +42,7 @@ export function BulkDateField(props: Props): ReactElement {
         <DateTextField
           field={field}
           label={label}
-          placeholder="日付（西暦・和暦）"
+          placeholder="日付（例：H28.5.3）"
           fill="screenBackground"
           enterKeyHint={textFieldProps.onSubmit ? 'next' : 'done'}
           accessory={

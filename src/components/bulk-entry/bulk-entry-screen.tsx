@@ -64,7 +64,7 @@ export function BulkEntryScreen(): ReactElement {
     showToast(`${entries.length}社を保存しました`);
   }
 
-  const bannerTitle = refusedCount > 0 ? `${refusedCount}社の日付を直すと保存できます。` : failureMessage;
+  const bannerTitle = refusedCount > 0 ? `${refusedCount}社の日付を直してください。` : failureMessage;
   const footer = (
     <>
       {bannerTitle !== undefined && <StatusBanner title={bannerTitle} />}

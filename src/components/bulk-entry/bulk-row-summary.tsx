@@ -52,7 +52,14 @@ export function BulkRowSummary({ shrine, flags, storedDates, isChecked, onPress 
           {isChecked && <Icon icon={Check} color="onFilled" size={16} strokeWidth={3} />}
         </YStack>
         <YStack flex={1}>
-          <MinchoText size="rowTitle">{shrine.nameJa}</MinchoText>
+          {/* A name of two words wraps between them. */}
+          <XStack flexWrap="wrap" columnGap={6}>
+            {shrine.nameJa.split(' ').map((word) => (
+              <MinchoText key={word} shrink={1} size="rowTitle">
+                {word}
+              </MinchoText>
+            ))}
+          </XStack>
           <XStack flexWrap="wrap" columnGap={10}>
             <BodyText size="footnote" fontSize={12} secondary>
               {subtitle}

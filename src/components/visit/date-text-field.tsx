@@ -19,7 +19,7 @@ type Props = Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'enterKeyHint' |
   accessory: ReactNode;
   /** Shown even during typing, unlike the field's own refusal. */
   errorMessage?: string;
-  /** Keeps the examples under an empty field that has no focus. */
+  /** Keeps the examples under the field while it is empty. */
   hasPersistentHint?: boolean;
   onFocus?: () => void;
   /** Called by the return key unless the text is refused. */
@@ -28,12 +28,12 @@ type Props = Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'enterKeyHint' |
 
 /** A typed date, with its reading or its refusal underneath. */
 export function DateTextField(props: Props): ReactElement {
-  const { field, label, fill, accessory, errorMessage, hasPersistentHint, onFocus, ...rest } = props;
+  const { field, label, fill, accessory, errorMessage, hasPersistentHint, ...rest } = props;
   const { onSubmit = () => Keyboard.dismiss(), autoFocus, ...inputProps } = rest;
   // Half-typed text is usually refused, so its refusal waits until typing ends.
   const [isTyping, setIsTyping] = useState(false);
   const visibleError = errorMessage ?? (isTyping ? undefined : field.refusal?.message);
-  const hasHint = visibleError === undefined && field.date === undefined && (isTyping || hasPersistentHint);
+  const hasHint = visibleError === undefined && field.date === undefined && (field.text !== '' || hasPersistentHint);
 
   return (
     <YStack gap={6}>
@@ -57,10 +57,6 @@ export function DateTextField(props: Props): ReactElement {
           onChangeText={(text) => {
             setIsTyping(true);
             field.setTypedText(text);
-          }}
-          onFocus={() => {
-            setIsTyping(!field.refusal);
-            onFocus?.();
           }}
           onBlur={() => setIsTyping(false)}
           onSubmitEditing={() => (field.refusal ? setIsTyping(false) : onSubmit())}

@@ -22,8 +22,8 @@ export function VisitDateField({ control }: { control: Control<VisitFormValues> 
         hasPersistentHint
         selectTextOnFocus
         accessory={
-          <BodyText px="$cardPadding" size="footnote" fontSize={12} secondary maxW="45%">
-            西暦・和暦で入力
+          <BodyText px="$cardPadding" size="footnote" fontSize={12} secondary maxFontSizeMultiplier={1.3}>
+            西暦・和暦
           </BodyText>
         }
       />
