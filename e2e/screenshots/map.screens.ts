@@ -5,14 +5,16 @@ import { captureScreen } from './capture-screen';
 const SHEET_ANIMATION_MS = 700;
 
 async function pressLocateButton(page: Page): Promise<void> {
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
   await page.getByRole('button', { name: '現在地を表示' }).click();
 }
 
 async function expandSheet(page: Page): Promise<void> {
   await page.waitForTimeout(SHEET_ANIMATION_MS);
-  await page.getByRole('heading', { level: 1 }).hover();
+  const sheetBox = await page.getByRole('dialog').boundingBox();
+  await page.mouse.move(100, (sheetBox?.y ?? 0) + 10);
   await page.mouse.down();
-  await page.mouse.move(160, 100, { steps: 8 });
+  await page.mouse.move(100, 140, { steps: 8 });
   await page.mouse.up();
 }
 

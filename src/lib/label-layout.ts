@@ -13,11 +13,15 @@ const LABEL_HEIGHT = 14;
 const PIN_GAP = 2;
 const OBSTACLE_GAP = 5;
 
-/** Puts each text beside its pin. A text that would leave `bounds`, or crowd a pin or another text, is omitted. */
-export function layOutLabels(anchors: readonly LabelAnchor[], bounds: Rectangle): Label[] {
+/** Puts each text beside its pin. A text that would leave `bounds`, or crowd anything else, is omitted. */
+export function layOutLabels(
+  anchors: readonly LabelAnchor[],
+  bounds: Rectangle,
+  coveredAreas: readonly Rectangle[] = [],
+): Label[] {
   const labels: Label[] = [];
   for (const anchor of anchors) {
-    const obstacles = [...anchors.filter((other) => other !== anchor).map(getPinArea), ...labels];
+    const obstacles = [...anchors.filter((other) => other !== anchor).map(getPinArea), ...labels, ...coveredAreas];
     const area = listCandidateAreas(anchor).find(
       (candidate) => isInside(candidate, bounds) && !obstacles.some((obstacle) => isNear(candidate, obstacle)),
     );

@@ -36,15 +36,19 @@ export function transformCamera(camera: Camera, offset: Point, factor: number): 
 
 /** Keeps a single position from being magnified without limit. */
 const MINIMUM_SPAN_DEGREES = 1.6;
+/** Keeps the scale positive in a split-screen window that is smaller than its padding. In points. */
+const MINIMUM_FIT_LENGTH = 80;
 
 /** Returns the closest camera that shows all `positions` inside `padding`. */
 export function fitCamera(positions: readonly LatLng[], viewport: Size, padding: Insets): Camera {
   const points = positions.map((position) => projectPosition(position, 1));
   const horizontal = measureRange(points.map((point) => point.x));
   const vertical = measureRange(points.map((point) => point.y));
+  const width = Math.max(viewport.width - padding.left - padding.right, MINIMUM_FIT_LENGTH);
+  const height = Math.max(viewport.height - padding.top - padding.bottom, MINIMUM_FIT_LENGTH);
   const scale = Math.min(
-    (viewport.width - padding.left - padding.right) / Math.max(horizontal.span, MINIMUM_SPAN_DEGREES),
-    (viewport.height - padding.top - padding.bottom) / Math.max(vertical.span, MINIMUM_SPAN_DEGREES),
+    width / Math.max(horizontal.span, MINIMUM_SPAN_DEGREES),
+    height / Math.max(vertical.span, MINIMUM_SPAN_DEGREES),
   );
   const center = unprojectPoint({ x: horizontal.midpoint, y: vertical.midpoint }, 1);
   const offset = { x: (padding.left - padding.right) / 2, y: (padding.top - padding.bottom) / 2 };

@@ -3,16 +3,16 @@ import { projectPosition, unprojectPoint, type Point } from './map-camera';
 
 export type PinSize = 'small' | 'medium' | 'large';
 
-export const PIN_DIAMETERS: Record<PinSize, number> = { small: 11, medium: 21, large: 28 };
+export const PIN_DIAMETERS: Record<PinSize, number> = { small: 10.5, medium: 21, large: 28 };
 
 /** The least distance between the centres of two pins, in points. */
-export const PIN_SPACINGS: Record<PinSize, number> = { small: 10, medium: 22, large: 30 };
+export const PIN_SPACINGS: Record<PinSize, number> = { small: 8.5, medium: 22, large: 30 };
 
 /** A finger cannot choose between pins whose centres are closer than this, in points. */
 const SELECTABLE_DISTANCE = 20;
 
 const MEDIUM_PIN_SCALE = 36;
-const LARGE_PIN_SCALE = 64;
+const LARGE_PIN_SCALE = 80;
 const SCALE_STEPS_PER_DOUBLING = 8;
 const OVERLAP_TOLERANCE = 0.5;
 const ITERATION_LIMIT = 200;

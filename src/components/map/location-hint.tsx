@@ -9,9 +9,9 @@ import type { LocationFailure } from '@/hooks/use-current-position';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 
 const HINTS: Record<LocationFailure, { title: string; message: string }> = {
-  denied: { title: '位置情報が許可されていません', message: '設定で許可すると、現在地を表示できます。' },
+  denied: { title: '位置情報が許可されていません', message: '端末の設定で許可してください。' },
   servicesOff: { title: '位置情報サービスがオフです', message: '端末の設定でオンにしてください。' },
-  noFix: { title: '現在地を取得できません', message: '空の見える場所で、もう一度お試しください。' },
+  noFix: { title: '現在地を取得できません', message: '空の見える場所でお試しください。' },
 };
 
 type Props = { failure: LocationFailure; onRetry: () => void; onDismiss: () => void };

@@ -11,6 +11,8 @@ import { SearchLink } from '@/components/search/search-link';
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { RoundButton } from '@/components/ui/round-button';
 import { usePalette } from '@/hooks/use-palette';
+import type { Rectangle } from '@/lib/label-layout';
+import type { Size } from '@/lib/map-camera';
 import { SCREEN_PADDING } from '@/tamagui.config';
 
 export const CONTROL_SIZE = 46;
@@ -42,6 +44,13 @@ export function MapTopBar({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Returns the part of `viewport` that `CameraButtons` covers. */
+export function getCameraButtonsArea(viewport: Size, buttonCount: number): Rectangle {
+  const width = CONTROL_SIZE + SCREEN_PADDING;
+  const height = buttonCount * (CONTROL_SIZE + CONTROL_GAP) - CONTROL_GAP + SCREEN_PADDING;
+  return { x: viewport.width - width, y: viewport.height - height, width, height };
+}
+
 type CameraButtonsProps = {
   isLocating: boolean;
   hasPosition: boolean;
@@ -53,7 +62,7 @@ type CameraButtonsProps = {
 export function CameraButtons({ isLocating, hasPosition, onLocate, onFit }: CameraButtonsProps): ReactElement {
   const spinnerColor = usePalette().textPrimary;
   return (
-    <YStack position="absolute" r={SCREEN_PADDING} b={SCREEN_PADDING} gap={12} pointerEvents="box-none">
+    <YStack position="absolute" r={SCREEN_PADDING} b={SCREEN_PADDING} gap={CONTROL_GAP} pointerEvents="box-none">
       {onFit && <RoundButton label="全体を表示" icon={Maximize} onPress={onFit} />}
       {isLocating ? (
         <FloatingSurface width={CONTROL_SIZE} height={CONTROL_SIZE} justify="center">

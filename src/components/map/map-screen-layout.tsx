@@ -1,7 +1,7 @@
 import { TrueSheet, TrueSheetProvider } from '@lodev09/react-native-true-sheet';
 import { View } from '@tamagui/core';
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useNotebook } from '@/hooks/use-notebook';
 import { usePalette } from '@/hooks/use-palette';
@@ -10,7 +10,7 @@ import { filterShrines, type ShrineFilter } from '@/lib/shrine-filter';
 import { CONTROL_GAP, useTopBarHeight } from './map-controls';
 import { ShrineMap } from './shrine-map';
 import { ShrineSheetHeader } from './shrine-sheet-header';
-import { ShrineSheetList } from './shrine-sheet-list';
+import { ShrineSheetList, type ShrineSheetListHandle } from './shrine-sheet-list';
 
 const SHEET_CORNER_RADIUS = 22;
 
@@ -40,6 +40,12 @@ export function MapScreenLayout({ title, shrines, collapsedDetent, isGroupedByRe
   const expandedDetent = 1 - (useTopBarHeight() + CONTROL_GAP) / height;
   const [filter, setFilter] = useState<ShrineFilter>('all');
   const filteredShrines = useNotebook((notebook) => filterShrines(shrines, notebook.records, filter));
+  const listRef = useRef<ShrineSheetListHandle>(null);
+
+  function changeFilter(nextFilter: ShrineFilter): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setFilter(nextFilter);
+  }
 
   // The map ends where the sheet begins, so that the provider's attribution stays visible.
   const viewport = { width, height: Math.round(height * (1 - collapsedDetent)) };
@@ -61,13 +67,14 @@ export function MapScreenLayout({ title, shrines, collapsedDetent, isGroupedByRe
           grabberOptions={{ width: 38, height: 5, topMargin: 8, color: palette.divider, adaptive: false }}
           accessibilityOptions={SHEET_ACCESSIBILITY_LABELS}
           style={{ height: '100%' }}
-          header={<ShrineSheetHeader title={title} shrines={shrines} filter={filter} onFilterChange={setFilter} />}
+          header={<ShrineSheetHeader title={title} shrines={shrines} filter={filter} onFilterChange={changeFilter} />}
         >
           <ShrineSheetList
+            ref={listRef}
             shrines={filteredShrines}
             isGroupedByRegion={isGroupedByRegion}
             filter={filter}
-            onClearFilter={() => setFilter('all')}
+            onClearFilter={() => changeFilter('all')}
           />
         </TrueSheet>
       </TrueSheetProvider>

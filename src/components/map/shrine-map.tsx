@@ -9,14 +9,20 @@ import { quantizeScale } from '@/lib/pin-layout';
 import type { MapHandle } from '@/services/map/map-service';
 import { SCREEN_PADDING } from '@/tamagui.config';
 import { LocationHint } from './location-hint';
-import { CameraButtons, CONTROL_GAP, CONTROL_SIZE, MapTopBar, useTopBarHeight } from './map-controls';
+import {
+  CameraButtons,
+  CONTROL_GAP,
+  CONTROL_SIZE,
+  getCameraButtonsArea,
+  MapTopBar,
+  useTopBarHeight,
+} from './map-controls';
 import { MapSurface } from './map-surface';
 import { TILE_NOTICE_HEIGHT, TileNotice } from './tile-notice';
 import { useShrinePins } from './use-shrine-pins';
 
 /** The space around the outermost shrines, in points. It holds half a pin and a name. */
 const FIT_MARGIN = 34;
-const LABEL_MARGIN = 4;
 
 // In points per degree.
 const CROWDED_PIN_SCALE = 140;
@@ -44,6 +50,7 @@ export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactE
   });
   const [movedCamera, setMovedCamera] = useState<Camera>();
   const camera = movedCamera ?? fittedCamera;
+  const isFitted = isSimilarCamera(camera, fittedCamera);
   const pins = useShrinePins(filteredShrines, quantizeScale(camera.scale));
 
   function zoomTo(center: LatLng, minimumScale: number): void {
@@ -67,7 +74,10 @@ export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactE
         ref={mapRef}
         tileStatus={tileStatus}
         viewport={viewport}
-        coveredInsets={{ top: coveredHeight, right: LABEL_MARGIN, bottom: LABEL_MARGIN, left: LABEL_MARGIN }}
+        coveredAreas={[
+          { x: 0, y: 0, width: viewport.width, height: coveredHeight },
+          getCameraButtonsArea(viewport, isFitted ? 1 : 2),
+        ]}
         camera={camera}
         pins={pins}
         currentPosition={position}
@@ -78,7 +88,7 @@ export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactE
         isLocating={isLocating}
         hasPosition={position !== undefined}
         onLocate={() => void showCurrentPosition()}
-        onFit={isSimilarCamera(camera, fittedCamera) ? undefined : () => mapRef.current?.moveCamera(fittedCamera)}
+        onFit={isFitted ? undefined : () => mapRef.current?.moveCamera(fittedCamera)}
       />
       <MapTopBar>
         {tileStatus.isUnavailable && <TileNotice />}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { XStack, YStack } from '@tamagui/stacks';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ShrineRow } from '@/components/shrine/shrine-row';
 import { Divider } from '@/components/ui/card';
 import { useFloatingBottomOffset } from '@/components/ui/screen-layout';
@@ -12,6 +12,8 @@ import type { Region, Shrine } from '@/lib/catalog-types';
 import type { ShrineFilter } from '@/lib/shrine-filter';
 
 type Item = Region | Shrine;
+
+export type ShrineSheetListHandle = FlashListRef<Item>;
 
 const EMPTY_MESSAGES: Record<Exclude<ShrineFilter, 'all'>, string> = {
   unvisited: 'すべて参拝済みです',
@@ -36,20 +38,18 @@ function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
 }
 
 type Props = {
+  ref: Ref<ShrineSheetListHandle>;
   shrines: readonly Shrine[];
   isGroupedByRegion: boolean;
   filter: ShrineFilter;
   onClearFilter: () => void;
 };
 
-export function ShrineSheetList({ shrines, isGroupedByRegion, filter, onClearFilter }: Props): ReactElement {
+export function ShrineSheetList({ ref, shrines, isGroupedByRegion, filter, onClearFilter }: Props): ReactElement {
   const paddingBottom = useFloatingBottomOffset();
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
-
   return (
     <FlashList
-      ref={listRef}
+      ref={ref}
       nestedScrollEnabled
       data={isGroupedByRegion ? insertRegionHeadings(shrines) : shrines}
       renderItem={renderItem}

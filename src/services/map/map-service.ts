@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { LatLng } from '@/lib/catalog-types';
-import type { Camera, Insets, Size } from '@/lib/map-camera';
+import type { Rectangle } from '@/lib/label-layout';
+import type { Camera, Size } from '@/lib/map-camera';
 import type { PinSize } from '@/lib/pin-layout';
 import type { ColorScheme } from '@/tamagui.config';
 import type { PinKind } from './pin-drawing';
@@ -23,8 +24,8 @@ export type MapHandle = { moveCamera: (camera: Camera) => void };
 export type MapViewProps = {
   ref?: Ref<MapHandle>;
   viewport: Size;
-  /** The edges of `viewport` that controls cover. */
-  coveredInsets?: Insets;
+  /** The parts of `viewport` that controls cover. */
+  coveredAreas?: readonly Rectangle[];
   initialCamera: Camera;
   pins: readonly MapPin[];
   /** Defined only while location permission is granted. */

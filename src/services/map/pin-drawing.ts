@@ -30,14 +30,16 @@ export function getPinImageSize(size: PinSize): number {
 export function drawPin(kind: PinKind, size: PinSize, palette: Palette): string {
   const { fill, glyph, strokeWidth } = PIN_APPEARANCES[kind];
   const imageSize = getPinImageSize(size);
-  const border = `stroke="${palette.pinBorder}"`;
-  const glyphFill = kind === 'wanted' ? palette.onFilled : 'none';
+  // On a dark map, a white border would outshine the colour of a small pin.
+  const border = `stroke="${size === 'small' ? palette.onFilled : palette.pinBorder}"`;
+  const glyphColor = kind === 'unmarked' ? palette.pinBorder : palette.onFilled;
+  const glyphFill = kind === 'wanted' ? glyphColor : 'none';
   const sealBadge = `<rect x="5.5" y="-17" width="11.5" height="11.5" rx="3" fill="${palette.accent}" ${border} stroke-width="1.6"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${imageSize}" height="${imageSize}" viewBox="-20 -20 40 40">
     <circle cy="1.2" r="15.6" fill-opacity="0.07"/>
     <circle cy="0.9" r="14.6" fill-opacity="0.12"/>
     <circle r="13" fill="${palette[fill]}" ${border} stroke-width="2"/>
-    <path d="${glyph}" fill="${glyphFill}" stroke="${palette.onFilled}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>
+    <path d="${glyph}" fill="${glyphFill}" stroke="${glyphColor}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>
     ${kind === 'seal' ? sealBadge : ''}
   </svg>`;
 }

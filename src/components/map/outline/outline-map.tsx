@@ -7,11 +7,14 @@ import { PanZoomLayer } from './pan-zoom-layer';
 
 /** The map that needs no network. It draws past its viewport, so an ancestor must clip it. */
 export function OutlineMap({ ref, initialCamera, onCameraChange, ...sceneProps }: MapViewProps): ReactElement {
-  const [{ camera, revision }, setView] = useState({ camera: initialCamera, revision: 0 });
+  const [movedCamera, setMovedCamera] = useState<Camera>();
+  const [revision, setRevision] = useState(0);
+  const camera = movedCamera ?? initialCamera;
   const { viewport, onPinPress } = sceneProps;
 
   function handleSettle(nextCamera: Camera): void {
-    setView({ camera: nextCamera, revision: revision + 1 });
+    setMovedCamera(nextCamera);
+    setRevision(revision + 1);
     onCameraChange?.(nextCamera);
   }
 

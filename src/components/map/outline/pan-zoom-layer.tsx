@@ -35,7 +35,7 @@ export function PanZoomLayer({ ref, camera, viewport, onSettle, children }: Prop
 
   const onActivate = (): void => {
     'worklet';
-    activeGestureCount.set((count) => count + 1);
+    activeGestureCount.set(activeGestureCount.get() + 1);
   };
   const onDeactivate = (): void => {
     'worklet';
@@ -75,6 +75,7 @@ export function PanZoomLayer({ ref, camera, viewport, onSettle, children }: Prop
       const finalTransform = { x, y, factor: target.scale / camera.scale };
       transform.set(
         withTiming(finalTransform, { duration: MOVE_DURATION_MS }, (isFinished) => {
+          'worklet';
           if (isFinished) scheduleOnRN(onSettle, target);
         }),
       );

@@ -1,0 +1,140 @@
+import { act, screen } from '@testing-library/react-native';
+import { POSITION_TIMEOUT_MS } from '@/hooks/use-current-position';
+import type { FakeLocationState } from '../../dev/fakes/location';
+import { advanceTime, renderApp } from '../support/render-app';
+import { createTestServices, type TestServices } from '../support/test-services';
+
+const LOCATE_LABEL = '現在地を表示';
+
+const queryPositionDot = () => screen.queryByRole('img', { name: '現在地' });
+
+function renderWithLocation(state: Partial<FakeLocationState>, initialUrl = '/regions/kanto') {
+  const services = createTestServices();
+  Object.assign(services.location.state, state);
+  return renderApp(initialUrl, { services });
+}
+
+async function changeInSystemSettings({ lifecycle, location }: TestServices, state: Partial<FakeLocationState>) {
+  await act(() => lifecycle.setForeground(false));
+  Object.assign(location.state, state);
+  await act(() => lifecycle.setForeground(true));
+}
+
+test.each(['/regions/kanto', '/map', '/settings'])('opening %s does not ask for permission', async (initialUrl) => {
+  const { services } = await renderApp(initialUrl);
+
+  expect(services.location.state.permission).toBe('undetermined');
+});
+
+test('the locate button asks for permission and centres the map on the dot', async () => {
+  const { press } = await renderApp('/regions/kinki');
+
+  await press('button', LOCATE_LABEL);
+
+  expect(queryPositionDot()).toBeOnTheScreen();
+  expect(screen.getByTestId('tile-map')).toHaveAccessibilityValue({ text: '35.68,139.77' });
+});
+
+test('with permission granted earlier, the dot appears without a press', async () => {
+  await renderWithLocation({ permission: 'granted' });
+
+  expect(queryPositionDot()).toBeOnTheScreen();
+});
+
+test('the outline shows the dot too', async () => {
+  const services = createTestServices();
+  services.network.setOnline(false);
+  const { press } = await renderApp('/regions/kanto', { services });
+
+  await press('button', LOCATE_LABEL);
+
+  expect(queryPositionDot()).toBeOnTheScreen();
+});
+
+test('locating writes nothing to storage', async () => {
+  const { press, services } = await renderApp('/regions/kanto');
+  const writeValue = jest.spyOn(services.storage, 'set');
+
+  await press('button', LOCATE_LABEL);
+
+  expect(writeValue).not.toHaveBeenCalled();
+});
+
+test.each([
+  { state: { promptAnswer: 'denied' }, expected: '位置情報が許可されていません' },
+  { state: { isEnabled: false, permission: 'denied' }, expected: '位置情報サービスがオフです' },
+  { state: { position: null }, expected: '現在地を取得できません' },
+] as const)('$state shows the hint $expected', async ({ state, expected }) => {
+  const { press } = await renderWithLocation(state);
+
+  await press('button', LOCATE_LABEL);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('the hint for services off opens the device-wide switch', async () => {
+  const { press, services } = await renderWithLocation({ isEnabled: false });
+  const openDeviceSettings = jest.fn(() => Promise.resolve());
+  services.location.openDeviceSettings = openDeviceSettings;
+  await press('button', LOCATE_LABEL);
+
+  await press('button', '設定を開く');
+
+  expect(openDeviceSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a fix that never arrives times out with a hint', async () => {
+  const { press, services } = await renderApp('/regions/kanto');
+  services.location.getPosition = () => new Promise(() => undefined);
+  await press('button', LOCATE_LABEL);
+
+  await advanceTime(POSITION_TIMEOUT_MS);
+
+  expect(screen.getByText('現在地を取得できません')).toBeOnTheScreen();
+});
+
+test('granting permission in system settings replaces the hint with the dot', async () => {
+  const { press, services } = await renderWithLocation({ permission: 'denied' });
+  await press('button', LOCATE_LABEL);
+
+  await changeInSystemSettings(services, { permission: 'granted' });
+
+  expect(queryPositionDot()).toBeOnTheScreen();
+  expect(screen.queryByText('位置情報が許可されていません')).not.toBeOnTheScreen();
+});
+
+test('revoking permission in system settings removes the dot', async () => {
+  const { services } = await renderWithLocation({ permission: 'granted' });
+
+  await changeInSystemSettings(services, { permission: 'denied' });
+
+  expect(queryPositionDot()).not.toBeOnTheScreen();
+});
+
+describe('the row in 設定', () => {
+  test.each([
+    ['undetermined', '未設定'],
+    ['granted', '使用中のみ許可'],
+    ['denied', '許可しない'],
+  ] as const)('shows %s as %s', async (permission, expected) => {
+    await renderWithLocation({ permission }, '/settings');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('opens system settings', async () => {
+    const { press, services } = await renderWithLocation({ permission: 'denied' }, '/settings');
+
+    await press('button', '位置情報、許可しない');
+
+    expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('follows a change in system settings', async () => {
+    const { services } = await renderWithLocation({ permission: 'denied' }, '/settings');
+
+    await changeInSystemSettings(services, { permission: 'granted' });
+
+    expect(screen.getByText('使用中のみ許可')).toBeOnTheScreen();
+  });
+});
