@@ -15,8 +15,8 @@ import { StatusCard } from './status-card';
 
 // The server holds no platform token, so only the user can withdraw the app's access.
 const REVOCATION_STEPS: Record<Provider, string> = {
-  apple: 'Appleとの連携は、iPhoneの「設定」で自分の名前を選び、「Appleでサインイン」から解除できます。',
-  google: 'Googleとの連携は、Googleアカウントの「サードパーティ製のアプリとサービス」から解除できます。',
+  apple: 'Appleとの連携も解除するには、iPhoneの「設定」で自分の名前を選び、「Appleでサインイン」を開いてください。',
+  google: 'Googleとの連携も解除するには、Googleアカウントの「サードパーティ製のアプリとサービス」を開いてください。',
 };
 
 export function BackupScreen(): ReactElement {

@@ -4,15 +4,15 @@ import type { ErrorCode } from '@/services/backup/api-outcome';
 import type { SignInFailure } from '@/store/sync/account-actions';
 import type { SyncFailure } from '@/store/sync/sync-failure';
 
-const RETRY_LATER = 'しばらくしてから、もう一度お試しください。';
+const RETRY_LATER = '時間をおいてお試しください。';
 
 const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
   recordLimitExceeded: 'バックアップできる神社の記録は1,000件までです。超えた分はこの端末に残ります。',
   visitLimitExceeded:
     'バックアップできる参拝日は、削除したものを含めて50,000件までです。超えた分はこの端末に残ります。',
   photoLimitExceeded: 'バックアップできる写真は1,000枚までです。不要な写真を削除してください。',
-  storageFull: `サーバーの容量が足りず、写真を保存できません。${RETRY_LATER}`,
-  rateLimited: `アクセスが集中しています。${RETRY_LATER}`,
+  storageFull: `サーバーの容量が足りず、写真を保存できません。\n${RETRY_LATER}`,
+  rateLimited: `アクセスが集中しています。\n${RETRY_LATER}`,
   invalidIdToken: 'アカウントを確認できませんでした。もう一度お試しください。',
   providerNotConfigured: 'この端末のアカウントには、現在対応していません。記録は書き出して保管できます。',
 };
@@ -22,14 +22,14 @@ function describeRefusal(status: number, code: ErrorCode | undefined): string {
   if (message) return message;
   if (status === 401) return 'サインインし直してから、もう一度お試しください。';
   return status >= 500
-    ? `サーバーで問題が起きています（${status}）。${RETRY_LATER}`
-    : `サーバーが受け付けませんでした（${status}）。アプリを最新版にしてお試しください。`;
+    ? `サーバーで問題が起きています（${status}）。\n${RETRY_LATER}`
+    : `サーバーが受け付けませんでした（${status}）。\nアプリを最新版にしてお試しください。`;
 }
 
 export function describeSyncFailure(failure: SyncFailure): string {
   switch (failure.cause) {
     case 'unreachable':
-      return 'サーバーに接続できません。通信できる場所で、もう一度お試しください。';
+      return 'サーバーに接続できません。\n通信できる場所でお試しください。';
     case 'refused':
       return describeRefusal(failure.status, failure.code);
     case 'invalidResponse':
@@ -43,6 +43,6 @@ export function describeSyncFailure(failure: SyncFailure): string {
 
 export function describeSignInFailure(failure: Exclude<SignInFailure, { cause: 'cancelled' }>): string {
   return failure.cause === 'platform'
-    ? '端末のアカウント設定と通信環境を確かめて、もう一度お試しください。'
+    ? '端末のアカウントと通信を確かめて\nもう一度お試しください。'
     : describeSyncFailure(failure);
 }

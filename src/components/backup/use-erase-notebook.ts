@@ -17,8 +17,8 @@ export function useEraseNotebook(): () => Promise<void> {
         ? `バックアップしていない変更が${pendingChanges}件あり、消すと元に戻せません。`
         : 'バックアップにない記録は元に戻せません。';
     const isConfirmed = await confirm({
-      title: 'この端末の記録と写真をすべて消しますか？',
-      message: warning + BACKUP_KEPT_MESSAGE,
+      title: 'この端末の記録を消しますか？',
+      message: `写真も消えます。${warning}\n${BACKUP_KEPT_MESSAGE}`,
       confirmLabel: '消す',
     });
     if (!isConfirmed) return;

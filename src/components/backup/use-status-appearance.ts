@@ -34,27 +34,27 @@ const APPEARANCES = {
     tone: 'caution',
     title: 'バックアップは未設定です',
     details: ['この端末だけに保存中'],
-    message: 'サインインすると、機種変更や故障のときも記録と写真を引き継げます。',
+    message: 'サインインすると、機種変更や故障のときも\n記録と写真を引き継げます。',
   },
   paused: {
     icon: CloudOff,
     tone: 'caution',
     title: 'バックアップは停止中です',
-    message: 'もう一度サインインすると再開します。記録はこの端末に残っています。',
+    message: 'もう一度サインインすると再開します。\n記録はこの端末に残っています。',
   },
   accountConflict: {
     icon: Users,
     tone: 'caution',
     title: '前回と違うアカウントです',
     details: ['選ぶまで同期しません'],
-    message: 'この端末には、別のアカウントで使っていた記録があります。',
+    message: '別のアカウントの記録が端末にあります。\nどうするか選んでください。',
   },
   unavailable: {
     icon: Smartphone,
     tone: 'neutral',
     title: 'この端末だけに保存中',
     details: ['バックアップは使えません'],
-    message: '大切な記録は、ときどき書き出して保管してください。',
+    message: '記録はときどき書き出して保管しましょう。',
   },
 } satisfies Record<string, Omit<StatusAppearance, 'details'> & Partial<StatusAppearance>>;
 
@@ -68,10 +68,10 @@ export function useStatusAppearance(): StatusAppearance {
   if (hasAccountConflict) return APPEARANCES.accountConflict;
   if (status === 'noAccount' && !hasBackup) return APPEARANCES.noAccount;
 
-  const details = [lastSyncAt ? `最終同期 ${formatSyncTime(lastSyncAt, today)}` : 'まだ同期していません'];
-  // A sync usually ends within a second, and a line that came and went would move the rows below it.
-  if (pendingChanges > 0 && status !== 'syncing') details.push(`未送信の変更 ${pendingChanges}件`);
-  if (pendingChanges > 0 && status === 'syncing') details[0] = `残り ${pendingChanges}件`;
+  const lastSyncLine = lastSyncAt ? `最終同期 ${formatSyncTime(lastSyncAt, today)}` : 'まだ同期していません';
+  const lines = pendingChanges > 0 ? [lastSyncLine, `未送信の変更 ${pendingChanges}件`] : [lastSyncLine];
+  // A sync usually ends within a second, and a second line that came and went would move the rows below the card.
+  const details = status === 'syncing' ? lines.slice(-1) : lines;
   return {
     ...APPEARANCES[status === 'noAccount' ? 'paused' : status],
     ...(failure && { message: describeSyncFailure(failure) }),

@@ -7,8 +7,10 @@ export type TaskState = { isRunning: boolean; failure?: SyncFailure };
 
 export type RetryingTask = {
   getState: () => TaskState;
-  /** Starts a run. Any number of requests during a run cause one more run after it. */
+  /** Starts a run, even during a backoff. Any number of requests during a run cause one more run after it. */
   requestRun: () => void;
+  /** As `requestRun`, except that after a failed run it leaves the next one to the backoff. */
+  requestRunUnlessFailed: () => void;
   stop: () => void;
 };
 
@@ -18,9 +20,12 @@ type Options = { run: SyncRun; canRetry: () => boolean; onStateChange: () => voi
 export function createRetryingTask({ run, canRetry, onStateChange }: Options): RetryingTask {
   let state: TaskState = { isRunning: false };
   let isRunRequested = false;
+  let shouldSkipBackoff = false;
   let isStopped = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const isRunDue = (): boolean => isRunRequested && !isStopped && (shouldSkipBackoff || !state.failure);
 
   function setState(nextState: TaskState): void {
     state = nextState;
@@ -37,8 +42,9 @@ export function createRetryingTask({ run, canRetry, onStateChange }: Options): R
 
   async function runWhileRequested(): Promise<void> {
     clearTimeout(retryTimer);
-    while (isRunRequested && !isStopped) {
+    while (isRunDue()) {
       isRunRequested = false;
+      shouldSkipBackoff = false;
       setState({ isRunning: true });
       await run(reportFailure);
     }
@@ -47,14 +53,20 @@ export function createRetryingTask({ run, canRetry, onStateChange }: Options): R
     setState({ ...state, isRunning: false });
   }
 
-  function requestRun(): void {
+  function requestRunUnlessFailed(): void {
     isRunRequested = true;
-    if (!state.isRunning) void runWhileRequested();
+    if (!state.isRunning && isRunDue()) void runWhileRequested();
+  }
+
+  function requestRun(): void {
+    shouldSkipBackoff = true;
+    requestRunUnlessFailed();
   }
 
   return {
     getState: () => state,
     requestRun,
+    requestRunUnlessFailed,
     stop() {
       isStopped = true;
       clearTimeout(retryTimer);

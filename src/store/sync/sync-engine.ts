@@ -29,6 +29,7 @@ export type SyncEngine = { start: () => void; requestSync: () => void; stop: () 
 export function createSyncEngine(options: Options): SyncEngine {
   const { network, lifecycle, backup, notebookStore, photoFileStore, session, onInvalidSession } = options;
   let isStopped = false;
+  let shouldRetryPhotos = false;
   let stopLiveUpdates: (() => void) | undefined;
   let unsubscribers: (() => void)[] = [];
 
@@ -68,7 +69,21 @@ export function createSyncEngine(options: Options): SyncEngine {
     if (isStopped) return;
     const { failure } = rowTask.getState();
     if (!failure) options.onRowsSynced();
-    if (failure?.cause !== 'unreachable') photoTasks.forEach((task) => task.requestRun());
+    if (failure?.cause === 'unreachable') return;
+    photoTasks.forEach((task) => (shouldRetryPhotos ? task.requestRun() : task.requestRunUnlessFailed()));
+    shouldRetryPhotos = false;
+  }
+
+  function requestSync(): void {
+    shouldRetryPhotos = true;
+    rowTask.requestRun();
+  }
+
+  // A request whose response is lost can still cause a live message. Retrying it on that message would loop, so a
+  // live message retries neither a photo transfer nor the run during which it arrives.
+  function handleLiveMessage(): void {
+    if (rowTask.getState().isRunning) rowTask.requestRunUnlessFailed();
+    else rowTask.requestRun();
   }
 
   function handleActivityChange(): void {
@@ -80,10 +95,10 @@ export function createSyncEngine(options: Options): SyncEngine {
     stopLiveUpdates ??= startLiveUpdates({
       openLiveConnection: backup.openLiveConnection,
       sessionToken: session.sessionToken,
-      onChange: rowTask.requestRun,
+      onChange: handleLiveMessage,
       onInvalidSession,
     });
-    rowTask.requestRun();
+    requestSync();
   }
 
   return {
@@ -92,12 +107,12 @@ export function createSyncEngine(options: Options): SyncEngine {
         network.subscribe(handleActivityChange),
         lifecycle.subscribe(handleActivityChange),
         notebookStore.subscribe(({ notebook: { queue } }, previous) => {
-          if (queue !== previous.notebook.queue && hasQueuedRows(queue)) rowTask.requestRun();
+          if (queue !== previous.notebook.queue && hasQueuedRows(queue)) requestSync();
         }),
       ];
       handleActivityChange();
     },
-    requestSync: rowTask.requestRun,
+    requestSync,
     stop() {
       isStopped = true;
       unsubscribers.forEach((unsubscribe) => unsubscribe());
