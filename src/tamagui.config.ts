@@ -6,6 +6,8 @@ const lightPalette = {
   surface: '#FFFFFF',
   /** Covers a blur, and is opaque enough to stand alone where the platform draws none. */
   floatingSurface: 'rgba(255, 255, 255, 0.9)',
+  /** A shadow does not show on a dark ground, so a floating element has an outline there. */
+  floatingBorder: 'transparent',
   divider: '#E6E0D5',
   textPrimary: '#1F1B18',
   textSecondary: '#675F57',
@@ -20,6 +22,7 @@ const lightPalette = {
   onFilled: '#FFFFFF',
   /** The accent on a `textPrimary` fill, such as a toast. */
   accentOnInverse: '#F9A08E',
+  switchThumb: '#FFFFFF',
   mapSea: '#D9E6EA',
   mapLand: '#F3F0E4',
   pinBorder: '#FFFFFF',
@@ -36,6 +39,7 @@ const darkPalette: Palette = {
   screenBackground: '#121110',
   surface: '#1F1D1B',
   floatingSurface: 'rgba(42, 39, 36, 0.92)',
+  floatingBorder: '#3F3B36',
   divider: '#33302C',
   textPrimary: '#F2EDE4',
   textSecondary: '#A8A095',

@@ -40,6 +40,12 @@
         transform: translate(-8px, 2px);
       }
 
+      /* A phone keeps the scroll position of a sheet under a pushed screen; `display: none` would reset it. */
+      [inert][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       input,
       textarea {
         outline: none;

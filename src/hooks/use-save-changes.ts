@@ -15,7 +15,7 @@ const LIMIT_MESSAGES: Record<LimitedTable, string> = {
 export function describeSaveFailure(failure: SaveFailure): string {
   return failure.cause === 'limit'
     ? LIMIT_MESSAGES[failure.table]
-    : '保存できませんでした。端末の空き容量を確かめて、もう一度お試しください。';
+    : '保存できませんでした。\n端末の空き容量を確認してください。';
 }
 
 /**

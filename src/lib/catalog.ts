@@ -39,3 +39,14 @@ export function getInnerShrines(shrineId: string): InnerShrine[] {
 export function getSources(sourceIds: readonly string[]): Source[] {
   return [...new Set(sourceIds)].flatMap((sourceId) => SOURCES.find((source) => source.id === sourceId) ?? []);
 }
+
+/** Groups shrines or inner shrines in region order, and leaves out the regions that have none. */
+export function groupByRegion<Row extends Shrine | InnerShrine>(
+  rows: readonly Row[],
+): { region: Region; rows: Row[] }[] {
+  const getRegionId = (row: Shrine | InnerShrine): string | undefined =>
+    ('shrineId' in row ? findShrine(row.shrineId) : row)?.regionId;
+  return REGIONS.map((region) => ({ region, rows: rows.filter((row) => getRegionId(row) === region.id) })).filter(
+    (group) => group.rows.length > 0,
+  );
+}

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { createBlankRecord, describeFlags, getShrineState, setFlags } from '@/lib/flags';
-import { FLAGS, type Flags } from '@/lib/rows';
+import { FLAGS, type Flags, type ShrineRecord } from '@/lib/rows';
 
 const NOW_MS = Date.parse('2027-01-11T00:00:00.000Z');
 
 function applyActions(...actions: Partial<Flags>[]) {
-  return actions.reduce((record, action) => setFlags(record, action, NOW_MS), createBlankRecord('izumo-izumo'));
+  return actions.reduce<ShrineRecord>(
+    (record, action) => setFlags(record, action, NOW_MS),
+    createBlankRecord('izumo-izumo'),
+  );
 }
 
 test('turning seal on sets visited', () => {

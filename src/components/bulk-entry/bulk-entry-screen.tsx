@@ -1,9 +1,9 @@
 import { YStack } from '@tamagui/stacks';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useReducer, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { SearchField } from '@/components/search/search-field';
+import { NoSearchResults } from '@/components/search/search-result-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormLayout } from '@/components/ui/form-layout';
 import { StatusBanner } from '@/components/ui/status-banner';
@@ -15,7 +15,9 @@ import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useToday } from '@/hooks/use-today';
 import { EMPTY_DRAFT, getCheckedRows, reduceDraft } from '@/lib/bulk-draft';
 import { buildBulkChanges, parseDraft } from '@/lib/bulk-entry';
-import { listMatchingShrines, listShrinesByRegion } from '@/lib/bulk-list';
+import { SHRINES } from '@/lib/catalog';
+import { searchShrines } from '@/lib/search';
+import { isBlankQuery } from '@/lib/search-query';
 import { BulkList } from './bulk-list';
 import { BulkOptions, type ScopeName } from './bulk-options';
 
@@ -37,7 +39,11 @@ export function BulkEntryScreen(): ReactElement {
     checkedCount > 0,
     `選んだ${checkedCount}社はまだ保存されていません。`,
   );
-  const isFiltered = query.trim() !== '';
+  const isFiltered = !isBlankQuery(query);
+  // A filtered list keeps the order of the search, so the best match is the row under the filter.
+  const shrines = isFiltered
+    ? searchShrines(query).map((result) => result.shrine)
+    : SHRINES.filter((shrine) => scope.shrineIds?.includes(shrine.id) ?? true);
   const refusedCount = scope.name === 'refused' ? parseDraft(draft, today).refusedShrineIds.length : 0;
 
   function clearQuery({ autoFocus }: { autoFocus: boolean }): void {
@@ -95,14 +101,15 @@ export function BulkEntryScreen(): ReactElement {
         />
       </YStack>
       <BulkList
-        items={isFiltered ? listMatchingShrines(query) : listShrinesByRegion(scope.shrineIds)}
+        shrines={shrines}
+        isGroupedByRegion={!isFiltered}
         filterKey={`${scope.name}/${scope.shrineIds?.join()}/${query}`}
         draft={draft}
         dispatch={dispatch}
-        header={isFiltered ? null : options}
+        header={<YStack pt={4}>{!isFiltered && options}</YStack>}
         emptyState={
           isFiltered ? (
-            <EmptyState icon={SearchX} title="該当する一の宮はありません" message="読みがなや旧国名でも探せます。" />
+            <NoSearchResults />
           ) : (
             <EmptyState
               icon={ListChecks}

@@ -1,34 +1,44 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
-import { useEffect, useRef, type Dispatch, type ReactElement } from 'react';
+import { useRef, type Dispatch, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { CardSegment } from '@/components/ui/card';
-import { ListHeading } from '@/components/ui/section';
+import { CardList, type CardGroup, type CardListHandle } from '@/components/ui/card-list';
 import { useToday } from '@/hooks/use-today';
 import { findPreviousDate, type BulkDraft, type DraftAction } from '@/lib/bulk-draft';
-import type { BulkListItem } from '@/lib/bulk-list';
-import { SCREEN_PADDING } from '@/tamagui.config';
+import { groupByRegion } from '@/lib/catalog';
+import type { Shrine } from '@/lib/catalog-types';
 import { BulkRow } from './bulk-row';
 
 type Props = {
-  items: BulkListItem[];
+  shrines: readonly Shrine[];
+  isGroupedByRegion: boolean;
   /** The list scrolls to the top when this changes. */
   filterKey: string;
   draft: BulkDraft;
   dispatch: Dispatch<DraftAction>;
-  header: ReactElement | null;
+  header: ReactElement;
   emptyState: ReactElement;
   onSubmitDate: (() => void) | undefined;
 };
 
-const getItemKey = (item: BulkListItem): string => (item.kind === 'region' ? item.region.id : item.shrine.id);
+function buildRegionGroups(shrines: readonly Shrine[], draft: BulkDraft): CardGroup<Shrine>[] {
+  return groupByRegion(shrines).map(({ region, rows }) => {
+    const checkedCount = rows.filter((shrine) => draft.rows.get(shrine.id)?.isChecked).length;
+    const detail = checkedCount > 0 ? `${checkedCount}社を選択` : undefined;
+    return { key: region.id, heading: { title: region.nameJa, detail }, rows };
+  });
+}
 
-export function BulkList({ items, filterKey, draft, dispatch, header, emptyState, onSubmitDate }: Props): ReactElement {
+export function BulkList({
+  shrines,
+  isGroupedByRegion,
+  draft,
+  dispatch,
+  onSubmitDate,
+  ...listProps
+}: Props): ReactElement {
   const today = useToday();
-  const listRef = useRef<FlashListRef<BulkListItem>>(null);
+  const listRef = useRef<CardListHandle>(null);
   const scrollTargetRef = useRef<string>(undefined);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
   // The opening keyboard shrinks the list, which can leave the focused row below its bottom edge.
   function setScrollTarget(shrineId: string): void {
@@ -36,49 +46,29 @@ export function BulkList({ items, filterKey, draft, dispatch, header, emptyState
   }
 
   function scrollToTarget(): void {
-    const index = items.findIndex((item) => getItemKey(item) === scrollTargetRef.current);
+    if (scrollTargetRef.current !== undefined) listRef.current?.scrollToRow(scrollTargetRef.current);
     scrollTargetRef.current = undefined;
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }
 
-  function renderItem({ item }: { item: BulkListItem }): ReactElement {
-    if (item.kind === 'region') {
-      const checkedCount = item.shrines.filter((shrine) => draft.rows.get(shrine.id)?.isChecked).length;
-      return (
-        <ListHeading title={item.region.nameJa} detail={checkedCount > 0 ? `${checkedCount}社を選択` : undefined} />
-      );
-    }
-    const row = draft.rows.get(item.shrine.id);
+  function renderRow(shrine: Shrine): ReactElement {
+    const row = draft.rows.get(shrine.id);
     return (
-      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-        <BulkRow
-          shrine={item.shrine}
-          row={row}
-          defaultSeal={draft.defaultSeal}
-          previousDate={row?.isChecked ? findPreviousDate(draft, item.shrine.id, today) : undefined}
-          dispatch={dispatch}
-          onFocus={setScrollTarget}
-          onSubmit={onSubmitDate}
-        />
-      </CardSegment>
+      <BulkRow
+        shrine={shrine}
+        row={row}
+        defaultSeal={draft.defaultSeal}
+        previousDate={row?.isChecked ? findPreviousDate(draft, shrine.id, today) : undefined}
+        dispatch={dispatch}
+        onFocus={setScrollTarget}
+        onSubmit={onSubmitDate}
+      />
     );
   }
 
+  const groups = isGroupedByRegion ? buildRegionGroups(shrines, draft) : [{ key: 'matches', rows: shrines }];
   return (
     <YStack flex={1} onLayout={scrollToTarget}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={(item) => item.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: 12 }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-      />
+      <CardList ref={listRef} groups={groups} renderRow={renderRow} {...listProps} />
     </YStack>
   );
 }

@@ -2,8 +2,9 @@ import { XStack, YStack } from '@tamagui/stacks';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { FlagIcons } from '@/components/shrine/flag-icons';
+import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Shrine } from '@/lib/catalog-types';
 import { describeFlags } from '@/lib/flags';
@@ -52,14 +53,7 @@ export function BulkRowSummary({ shrine, flags, storedDates, isChecked, onPress 
           {isChecked && <Icon icon={Check} color="onFilled" size={16} strokeWidth={3} />}
         </YStack>
         <YStack flex={1}>
-          {/* A name of two words wraps between them. */}
-          <XStack flexWrap="wrap" columnGap={6}>
-            {shrine.nameJa.split(' ').map((word) => (
-              <MinchoText key={word} shrink={1} size="rowTitle">
-                {word}
-              </MinchoText>
-            ))}
-          </XStack>
+          <ShrineName name={shrine.nameJa} />
           <XStack flexWrap="wrap" columnGap={10}>
             <BodyText size="footnote" fontSize={12} secondary>
               {subtitle}

@@ -4,14 +4,15 @@ import { ShrineRow } from '@/components/shrine/shrine-row';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useFlaggedShrines } from '@/hooks/use-notebook';
-import { REGIONS } from '@/lib/catalog';
+import { groupByRegion } from '@/lib/catalog';
 
 export function WantedListScreen(): ReactElement {
   const shrines = useFlaggedShrines('wanted');
-  const groups = REGIONS.map((region) => {
-    const rows = shrines.filter((shrine) => shrine.regionId === region.id);
-    return { key: region.id, heading: { title: region.nameJa, detail: `${rows.length}社` }, rows };
-  });
+  const groups = groupByRegion(shrines).map(({ region, rows }) => ({
+    key: region.id,
+    heading: { title: region.nameJa, detail: `${rows.length}社` },
+    rows,
+  }));
   return (
     <CardList
       groups={groups}

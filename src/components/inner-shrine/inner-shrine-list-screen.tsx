@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CardList } from '@/components/ui/card-list';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/screen-layout';
-import { findShrine, INNER_SHRINES, REGIONS } from '@/lib/catalog';
+import { findShrine, groupByRegion, INNER_SHRINES } from '@/lib/catalog';
 import type { InnerShrine } from '@/lib/catalog-types';
 import { InnerShrineRow } from './inner-shrine-row';
 import { getReachabilityAppearance, REACHABILITY_APPEARANCES } from './reachability';
@@ -25,18 +25,18 @@ export function InnerShrineListScreen(): ReactElement {
   const innerShrines = INNER_SHRINES.filter(
     (innerShrine) => filter === ALL_LABEL || getStatusLabel(innerShrine) === filter,
   );
-  const groups = REGIONS.map((region) => {
-    const rows = innerShrines.filter((innerShrine) => findShrine(innerShrine.shrineId)?.regionId === region.id);
-    return { key: region.id, heading: { title: region.nameJa, detail: `${rows.length}か所` }, rows };
-  });
+  const groups = groupByRegion(innerShrines).map(({ region, rows }) => ({
+    key: region.id,
+    heading: { title: region.nameJa, detail: `${rows.length}か所` },
+    rows,
+  }));
   return (
     <YStack flex={1}>
       <YStack style={CONTENT_COLUMN_STYLE} pb={4}>
         <FilterChips choices={FILTER_CHOICES} value={filter} onChange={setFilter} />
       </YStack>
-      {/* The key returns the list to its top when the filter changes. */}
       <CardList
-        key={filter}
+        filterKey={filter}
         groups={groups}
         renderRow={(innerShrine) => (
           <InnerShrineRow innerShrine={innerShrine} overline={findShrine(innerShrine.shrineId)?.nameJa} />

@@ -2,9 +2,10 @@ import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { ShrineName } from '@/components/shrine/shrine-name';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { InnerShrine } from '@/lib/catalog-types';
 import { getReachabilityAppearance, UNKNOWN_TIME_LABEL } from './reachability';
@@ -28,7 +29,7 @@ export function InnerShrineRow({ innerShrine, overline }: Props): ReactElement {
               {overline}
             </BodyText>
           )}
-          <MinchoText size="rowTitle">{innerShrine.nameJa}</MinchoText>
+          <ShrineName name={innerShrine.nameJa} />
           <XStack items="center" flexWrap="wrap" columnGap={8} rowGap={4} mt={5}>
             <Badge {...appearance} />
             <BodyText shrink={1} size="footnote" fontSize={12} secondary>

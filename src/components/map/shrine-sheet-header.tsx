@@ -5,6 +5,7 @@ import type { Choice } from '@/components/ui/segmented-control';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { useProgress } from '@/hooks/use-notebook';
 import type { Shrine } from '@/lib/catalog-types';
+import { describeProgress } from '@/lib/progress';
 import type { ShrineFilter } from '@/lib/shrine-filter';
 
 const FILTER_CHOICES: Choice<ShrineFilter>[] = [
@@ -23,18 +24,18 @@ type Props = {
 };
 
 export function ShrineSheetHeader({ title, shrines, filter, onFilterChange }: Props): ReactElement {
-  const { visited, total } = useProgress(shrines);
+  const progress = useProgress(shrines);
   return (
     <YStack pt={22} pb={2} gap={2}>
       <XStack items="baseline" justify="space-between" gap={12} px="$screenPadding">
         <MinchoText role="heading" aria-level={1} size="title" shrink={1}>
           {title}
         </MinchoText>
-        <BodyText aria-label={`${total}社のうち${visited}社を参拝済み`} size="footnote" secondary>
+        <BodyText aria-label={describeProgress(progress)} size="footnote" secondary>
           <MinchoText size="title" color={visited > 0 ? '$visited' : '$textSecondary'}>
-            {visited}
+            {progress.visited}
           </MinchoText>
-          {` / ${total}`}
+          {` / ${progress.total}`}
         </BodyText>
       </XStack>
       <FilterChips choices={FILTER_CHOICES} value={filter} onChange={onFilterChange} chipColor="screenBackground" />

@@ -7,8 +7,9 @@ import { useFloatingBottomOffset } from '@/components/ui/screen-layout';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useProgress } from '@/hooks/use-notebook';
-import { getRegionShrines, REGIONS } from '@/lib/catalog';
+import { getRegionShrines, groupByRegion } from '@/lib/catalog';
 import type { Region, Shrine } from '@/lib/catalog-types';
+import { describeProgress } from '@/lib/progress';
 import type { ShrineFilter } from '@/lib/shrine-filter';
 
 type Item = Region | Shrine;
@@ -27,10 +28,7 @@ function isShrine(item: Item): item is Shrine {
 }
 
 function insertRegionHeadings(shrines: readonly Shrine[]): Item[] {
-  return REGIONS.flatMap((region) => {
-    const regionShrines = shrines.filter((shrine) => shrine.regionId === region.id);
-    return regionShrines.length > 0 ? [region, ...regionShrines] : [];
-  });
+  return groupByRegion(shrines).flatMap(({ region, rows }) => [region, ...rows]);
 }
 
 function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
@@ -77,14 +75,14 @@ function ItemSeparator(): ReactElement {
 }
 
 function RegionHeading({ region }: { region: Region }): ReactElement {
-  const { visited, total } = useProgress(getRegionShrines(region.id));
+  const progress = useProgress(getRegionShrines(region.id));
   return (
     <XStack items="baseline" justify="space-between" px="$cardPadding" pt={14} pb={6}>
       <MinchoText role="heading" aria-level={2} color="$accent">
         {region.nameJa}
       </MinchoText>
-      <BodyText aria-label={`${total}社のうち${visited}社を参拝済み`} size="footnote" secondary>
-        {`${visited} / ${total}`}
+      <BodyText aria-label={describeProgress(progress)} size="footnote" secondary>
+        {`${progress.visited} / ${progress.total}`}
       </BodyText>
     </XStack>
   );

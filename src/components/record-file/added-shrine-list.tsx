@@ -1,9 +1,10 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { FlagIcons } from '@/components/shrine/flag-icons';
+import { ShrineName } from '@/components/shrine/shrine-name';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { BodyText } from '@/components/ui/text';
 import { FLAG_LABELS } from '@/lib/flags';
 import type { ShrineAdditions } from '@/lib/import-summary';
 import { FLAGS } from '@/lib/rows';
@@ -41,7 +42,7 @@ function AddedShrineRow({ shrine, counts }: ShrineAdditions): ReactElement {
       py={10}
     >
       <YStack flex={1}>
-        <MinchoText size="rowTitle">{shrine.nameJa}</MinchoText>
+        <ShrineName name={shrine.nameJa} />
         <BodyText size="footnote" fontSize={12} secondary>
           {subtitle}
         </BodyText>

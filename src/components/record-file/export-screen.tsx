@@ -75,7 +75,7 @@ export function ExportScreen(): ReactElement {
         />
       )}
       {status === 'failed' && (
-        <StatusBanner title="書き出せませんでした" message="端末の空き容量を確かめて、もう一度お試しください。" />
+        <StatusBanner title="書き出せませんでした" message="端末の空き容量を確認してください。" />
       )}
     </ScreenScrollView>
   );

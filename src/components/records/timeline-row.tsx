@@ -3,8 +3,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ProvinceMark } from '@/components/shrine/province-seal';
+import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { openVisitEditor } from '@/components/visit/open-visit-editor';
 import { useShrineRecord } from '@/hooks/use-notebook';
@@ -36,7 +37,7 @@ export function TimelineRow({ shrine, visit }: Props): ReactElement {
         </YStack>
         <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={state} size={38} />
         <YStack flex={1}>
-          <MinchoText fontSize={16}>{shrine.nameJa}</MinchoText>
+          <ShrineName name={shrine.nameJa} fontSize={16} />
           <BodyText size="footnote" fontSize={12} secondary numberOfLines={1}>
             {visit?.note ?? formatProvinceAndPrefecture(shrine)}
           </BodyText>

@@ -24,7 +24,11 @@ const FIELD_LABELS: Record<SearchFieldName, string> = {
 
 export function SearchResultRow({ result: { shrine, matches } }: { result: SearchResult }): ReactElement {
   return (
-    <ShrineRow shrine={shrine} subtitle={formatProvinceAndPrefecture(shrine)}>
+    <ShrineRow
+      shrine={shrine}
+      subtitle={formatProvinceAndPrefecture(shrine)}
+      childrenLabel={matches.map(({ field, text }) => `${FIELD_LABELS[field]} ${text}`).join('、')}
+    >
       {matches.map((match, index) => (
         <MatchedField key={index} match={match} />
       ))}

@@ -1,5 +1,4 @@
 import { ShipporiMincho_700Bold } from '@expo-google-fonts/shippori-mincho/700Bold';
-import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
 import { TamaguiProvider, Theme } from '@tamagui/core';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -35,7 +34,7 @@ export function AppProviders({ services, children }: Props): ReactElement | null
             style={{ flex: 1, backgroundColor: PALETTES[colorScheme].screenBackground }}
           >
             <StatusBar style="auto" />
-            <TrueSheetProvider>{children}</TrueSheetProvider>
+            {children}
           </GestureHandlerRootView>
         </Theme>
       </TamaguiProvider>

@@ -1,61 +1,82 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ComponentProps, ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useRef, type ComponentProps, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from './card';
 import { CONTENT_COLUMN_STYLE, useContentPadding } from './screen-layout';
 import { ListHeading } from './section';
 
-export type CardGroup<Row> = { key: string; heading?: ComponentProps<typeof ListHeading>; rows: readonly Row[] };
+type Heading = ComponentProps<typeof ListHeading>;
 
-type Item<Row> = { key: string } & (
-  | { type: 'heading'; heading: ComponentProps<typeof ListHeading> }
-  | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean }
-);
+/** Rows of one `type` are recycled together. */
+type ListRow = { id: string; type?: string };
+
+export type CardGroup<Row> = { key: string; heading?: Heading; rows: readonly Row[] };
+
+export type CardListHandle = { scrollToRow: (rowId: string) => void };
+
+type Item<Row> = { key: string } & ({ heading: Heading } | { row: Row; isFirst: boolean; isLast: boolean });
 
 type Props<Row> = {
+  ref?: Ref<CardListHandle>;
   groups: readonly CardGroup<Row>[];
   renderRow: (row: Row) => ReactElement;
   header?: ReactElement;
   emptyState?: ReactElement;
+  /** The list returns to its top when this changes. */
+  filterKey?: string;
   hasTabBar?: boolean;
   hasDividers?: boolean;
 };
 
-/** A virtualised list of headed cards. A group without rows is left out. Rows of one `type` are recycled together. */
-export function CardList<Row extends { id: string; type?: string }>(props: Props<Row>): ReactElement {
-  const { groups, renderRow, header, emptyState, hasTabBar, hasDividers } = props;
+function flattenGroup<Row extends ListRow>({ key, heading, rows }: CardGroup<Row>): Item<Row>[] {
+  const rowItems = rows.map((row, index) => ({
+    key: row.id,
+    row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+  return heading ? [{ key, heading }, ...rowItems] : rowItems;
+}
+
+/** A virtualised list of cards, each under an optional heading. */
+export function CardList<Row extends ListRow>({ ref, ...props }: Props<Row>): ReactElement {
+  const { groups, renderRow, header, emptyState, filterKey, hasTabBar, hasDividers } = props;
   const padding = useContentPadding({ hasTabBar });
-  const items = groups
-    .filter((group) => group.rows.length > 0)
-    .flatMap((group): Item<Row>[] => [
-      ...(group.heading ? [{ type: 'heading' as const, key: group.key, heading: group.heading }] : []),
-      ...group.rows.map((row, index) => ({
-        type: 'row' as const,
-        key: row.id,
-        row,
-        isFirst: index === 0,
-        isLast: index === group.rows.length - 1,
-      })),
-    ]);
+  const listRef = useRef<FlashListRef<Item<Row>>>(null);
+  const items = groups.flatMap(flattenGroup);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  useImperativeHandle(ref, () => ({
+    scrollToRow(rowId) {
+      const index = items.findIndex((item) => item.key === rowId);
+      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    },
+  }));
+
+  function renderItem({ item }: { item: Item<Row> }): ReactElement {
+    if ('heading' in item) return <ListHeading {...item.heading} />;
+    return (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast} hasDivider={hasDividers}>
+        {renderRow(item.row)}
+      </CardSegment>
+    );
+  }
+
   return (
     <View style={[CONTENT_COLUMN_STYLE, { flex: 1 }]}>
       <FlashList
+        ref={listRef}
         data={items}
+        renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => (item.type === 'row' ? (item.row.type ?? item.type) : item.type)}
-        contentContainerStyle={padding}
-        maintainVisibleContentPosition={{ disabled: true }}
+        getItemType={(item) => ('heading' in item ? 'heading' : (item.row.type ?? 'row'))}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        renderItem={({ item }) =>
-          item.type === 'heading' ? (
-            <ListHeading {...item.heading} />
-          ) : (
-            <CardSegment isFirst={item.isFirst} isLast={item.isLast} hasDivider={hasDividers}>
-              {renderRow(item.row)}
-            </CardSegment>
-          )
-        }
+        contentContainerStyle={padding}
+        // A new filter starts at its first row, not at a row that the previous filter also listed.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
       />
     </View>
   );

@@ -2,16 +2,15 @@ import { XStack, type XStackProps } from '@tamagui/stacks';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useColorSchemeName, usePalette } from '@/hooks/use-palette';
+import { useColorSchemeName } from '@/hooks/use-palette';
 import { FLOATING_SHADOW } from '@/tamagui.config';
 
 /** A blurred pill that floats above the content. Its children are laid out in a row. */
 export function FloatingSurface({ children, ...props }: XStackProps): ReactElement {
-  const backgroundColor = usePalette().floatingSurface;
   return (
     <XStack items="center" rounded="$pill" boxShadow={FLOATING_SHADOW} position="relative" z={0} {...props}>
       <BlurView intensity={60} tint={useColorSchemeName()} style={styles.blur}>
-        <XStack flex={1} bg={backgroundColor} />
+        <XStack flex={1} rounded="$pill" bg="$floatingSurface" borderWidth={1} borderColor="$floatingBorder" />
       </BlurView>
       {children}
     </XStack>

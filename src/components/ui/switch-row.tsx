@@ -13,7 +13,7 @@ export function SwitchRow({ title, icon, ...switchProps }: Props): ReactElement 
       aria-label={title}
       hitSlop={10}
       trackColor={{ false: palette.unmarked, true: palette.visited }}
-      thumbColor={palette.pinBorder}
+      thumbColor={palette.switchThumb}
       {...switchProps}
     />
   );

@@ -5,9 +5,9 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { ProvinceMark } from '@/components/shrine/province-seal';
+import { ShrineName } from '@/components/shrine/shrine-name';
 import { FormLayout } from '@/components/ui/form-layout';
 import { StatusBanner } from '@/components/ui/status-banner';
-import { MinchoText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
@@ -88,7 +88,7 @@ export function VisitEditor({ shrine, visit }: { shrine: Shrine; visit?: Visit }
         // The keyboard shrinks this view, which would leave the note below its bottom edge.
         onLayout={() => isNoteFocused && scrollViewRef.current?.scrollToEnd()}
       >
-        <ShrineHeading shrine={shrine} />
+        <EditedShrine shrine={shrine} />
         <VisitDateField control={control} />
         <YStack pt={4}>
           <VisitNoteField control={control} onFocusChange={setIsNoteFocused} />
@@ -107,14 +107,12 @@ export function VisitEditor({ shrine, visit }: { shrine: Shrine; visit?: Visit }
   );
 }
 
-function ShrineHeading({ shrine }: { shrine: Shrine }): ReactElement {
+function EditedShrine({ shrine }: { shrine: Shrine }): ReactElement {
   const state = getShrineState(useShrineRecord(shrine.id));
   return (
     <XStack items="center" gap={12} px={4}>
       <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={state} size={40} />
-      <MinchoText flex={1} size="rowTitle" fontSize={19} lineHeight={26}>
-        {shrine.nameJa}
-      </MinchoText>
+      <ShrineName name={shrine.nameJa} fontSize={19} />
     </XStack>
   );
 }
