@@ -53,7 +53,7 @@ describe('the status card in Settings', () => {
 
     services.backup.server.revokeSessions();
 
-    expect(await screen.findByText('バックアップは停止中です')).toBeOnTheScreen();
+    expect(await screen.findByText('バックアップ停止中')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: SIGN_IN_LABEL })).toBeOnTheScreen();
   });
 
@@ -126,7 +126,7 @@ describe('the backup screen', () => {
     const { press, answerDialog, getStoredNotebook } = await renderApp('/backup', { notebook: NOTEBOOK });
 
     await press('button', ERASE_LABEL);
-    expect(await screen.findByText(/バックアップしていない変更が1件/)).toBeOnTheScreen();
+    expect(await screen.findByText(/未送信の変更1件は元に戻せません/)).toBeOnTheScreen();
     await answerDialog('消す');
 
     expect(getStoredNotebook()).toEqual(EMPTY_NOTEBOOK);

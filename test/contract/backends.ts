@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { WebSocket } from 'ws';
+import WebSocket from 'ws';
 import type { BackupServices } from '@/services/backup/backup-services';
 import { createHttpClient } from '@/services/http-client';
 import { createDevServerBackupServices } from '../../dev/backup/dev-server-backup';

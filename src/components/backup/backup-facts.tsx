@@ -17,17 +17,17 @@ export function BackupFacts({ provider }: { provider: Provider }): ReactElement 
         <GroupedRow
           icon={Lock}
           title="保存先"
-          description={`記録と写真は、${CLOUD_NAMES[provider]}ではなく「いちのみち」のサーバーに非公開で保存します。\n氏名やメールアドレスは保存しません。`}
+          description={`${CLOUD_NAMES[provider]}ではなく、専用サーバーに非公開で保存します。氏名やメールは含みません。`}
         />
         <GroupedRow
           icon={Smartphone}
           title="機種変更のとき"
-          description={`同じ${ACCOUNT_NAMES[provider]}でサインインすれば、新しい端末に記録と写真が戻ります。`}
+          description={`同じ${ACCOUNT_NAMES[provider]}でサインインすると、記録も写真も戻ります。`}
         />
         <GroupedRow
           icon={ArrowLeftRight}
           title="iPhoneとAndroidの間では"
-          description="バックアップは別々です。\n記録は設定で書き出し、新しい端末で読み込んでください。写真は移りません。"
+          description="バックアップは別々です。記録は書き出しと読み込みで移せます（写真は除く）。"
         />
       </GroupedList>
     </Section>

@@ -24,11 +24,13 @@ export function BackupScreen(): ReactElement {
   const { status, hasAccountConflict, syncNow } = useSyncState((state) => state);
   const [wasBackupDeleted, setWasBackupDeleted] = useState(false);
   const hasBackup = useNotebook((notebook) => notebook.backup.backupId !== undefined);
+  const showsDeletionResult = wasBackupDeleted && !hasBackup;
   const isSignedIn = status !== 'noAccount';
 
+  // The key scrolls the screen back to its top, where the result of a deletion appears.
   return (
-    <ScreenScrollView>
-      {provider && wasBackupDeleted && !hasBackup && (
+    <ScreenScrollView key={String(showsDeletionResult)}>
+      {provider && showsDeletionResult && (
         <StatusBanner
           tone="positive"
           icon={CircleCheck}

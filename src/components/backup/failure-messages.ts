@@ -43,6 +43,6 @@ export function describeSyncFailure(failure: SyncFailure): string {
 
 export function describeSignInFailure(failure: Exclude<SignInFailure, { cause: 'cancelled' }>): string {
   return failure.cause === 'platform'
-    ? '端末のアカウントと通信を確かめて\nもう一度お試しください。'
+    ? 'アカウントと通信を確かめて\nもう一度お試しください。'
     : describeSyncFailure(failure);
 }

@@ -3,7 +3,7 @@ import { useStores } from '@/hooks/use-app-context';
 import { useConfirm } from '@/hooks/use-confirm';
 import { describeSyncFailure } from './failure-messages';
 
-const BACKUP_KEPT_MESSAGE = 'バックアップと書き出したファイルは消えません。';
+const BACKUP_KEPT_MESSAGE = 'バックアップは消えません。';
 
 /** Returns a function that warns about unsent changes, asks for confirmation, and erases this device's records. */
 export function useEraseNotebook(): () => Promise<void> {
@@ -13,12 +13,10 @@ export function useEraseNotebook(): () => Promise<void> {
   return async () => {
     const { pendingChanges, eraseNotebook } = syncStore.getState();
     const warning =
-      pendingChanges > 0
-        ? `バックアップしていない変更が${pendingChanges}件あり、消すと元に戻せません。`
-        : 'バックアップにない記録は元に戻せません。';
+      pendingChanges > 0 ? `未送信の変更${pendingChanges}件は元に戻せません。` : 'バックアップにない記録は戻せません。';
     const isConfirmed = await confirm({
       title: 'この端末の記録を消しますか？',
-      message: `写真も消えます。${warning}\n${BACKUP_KEPT_MESSAGE}`,
+      message: `この端末の写真も消えます。\n${warning}\n${BACKUP_KEPT_MESSAGE}`,
       confirmLabel: '消す',
     });
     if (!isConfirmed) return;

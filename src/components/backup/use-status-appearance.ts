@@ -32,22 +32,22 @@ const APPEARANCES = {
   noAccount: {
     icon: CloudUpload,
     tone: 'caution',
-    title: 'バックアップは未設定です',
+    title: 'バックアップ未設定',
     details: ['この端末だけに保存中'],
     message: 'サインインすると、機種変更や故障のときも\n記録と写真を引き継げます。',
   },
   paused: {
     icon: CloudOff,
     tone: 'caution',
-    title: 'バックアップは停止中です',
+    title: 'バックアップ停止中',
     message: 'もう一度サインインすると再開します。\n記録はこの端末に残っています。',
   },
   accountConflict: {
     icon: Users,
     tone: 'caution',
-    title: '前回と違うアカウントです',
+    title: 'アカウントが違います',
     details: ['選ぶまで同期しません'],
-    message: '別のアカウントの記録が端末にあります。\nどうするか選んでください。',
+    message: '前のアカウントの記録が残っています。\nどうするか選んでください。',
   },
   unavailable: {
     icon: Smartphone,

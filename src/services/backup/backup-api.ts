@@ -28,7 +28,8 @@ export type CreatePhotoForm = (fileUri: string) => Promise<FormData>;
 export const PHOTO_DEADLINE_MS = 120_000;
 
 function createAuthorizedConfig(sessionToken: string, config: AxiosRequestConfig = {}): AxiosRequestConfig {
-  return { ...config, headers: { Authorization: `Bearer ${sessionToken}` } };
+  // An idle device repeats the same pull URL, which the platform's HTTP cache must neither store nor answer.
+  return { ...config, headers: { Authorization: `Bearer ${sessionToken}`, 'Cache-Control': 'no-cache, no-store' } };
 }
 
 function parseSessionResponse(body: unknown): SessionResponse | undefined {

@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import { getLiveRows } from '@/lib/notebook';
 import type { SealPhoto } from '@/lib/rows';
 import type { JpegBytes } from '@/services/photo-files';
@@ -16,6 +17,8 @@ export function createPhotoDownloader(context: SyncContext, photoFileStore: Phot
   const { api, session, isStopped, getNotebook } = context;
   // Keeps each sync from asking again for a file that another device has not uploaded yet.
   const requestedIds = new Set<string>();
+  // A run ends at its first failure, so these go last: one broken file must not block the others.
+  const failedIds = new Set<string>();
 
   const isLive = (photoId: string): boolean => getNotebook().photos.get(photoId)?.deleted === false;
 
@@ -38,7 +41,7 @@ export function createPhotoDownloader(context: SyncContext, photoFileStore: Phot
 
   return {
     async run(reportFailure) {
-      for (const { id } of getLiveRows(getNotebook().photos)) {
+      for (const { id } of sortBy(getLiveRows(getNotebook().photos), (photo) => failedIds.has(photo.id))) {
         if (isStopped()) return;
         if (photoFileStore.getState().uris.has(id) || requestedIds.has(id)) continue;
         // Added before the request, so that `markAsPulled` during the request takes effect.
@@ -46,6 +49,7 @@ export function createPhotoDownloader(context: SyncContext, photoFileStore: Phot
         const failure = await downloadFile(id);
         if (failure) {
           requestedIds.delete(id);
+          failedIds.add(id);
           return reportFailure(failure);
         }
       }

@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import { dequeuePhotoFiles } from '@/lib/sync/queue';
 import type { PhotoFileStore } from '../photo-file-store';
 import type { SyncContext, SyncRun } from './sync-context';
@@ -8,6 +9,8 @@ export function createPhotoUploader(context: SyncContext, photoFileStore: PhotoF
   const { api, session, isStopped, getNotebook, saveNotebook } = context;
   // Files that are too large or are no JPEG. They stay queued, but are not sent again in this session.
   const invalidIds = new Set<string>();
+  // A run ends at its first failure, so these go last: one broken file must not block the others.
+  const failedIds = new Set<string>();
 
   const getUri = (photoId: string): string | undefined => photoFileStore.getState().uris.get(photoId);
   const dequeueFiles = (photoIds: string[]): SyncFailure | undefined =>
@@ -35,12 +38,13 @@ export function createPhotoUploader(context: SyncContext, photoFileStore: PhotoF
   }
 
   return async (reportFailure) => {
-    const queuedIds = [...getNotebook().queue.photoFiles];
+    const queuedIds = sortBy([...getNotebook().queue.photoFiles], (photoId) => failedIds.has(photoId));
     // A new `backupId` queues every live photo, including those whose file only another device has.
     let failure = dequeueFiles(queuedIds.filter((photoId) => getUri(photoId) === undefined));
     for (const photoId of queuedIds) {
       if (failure || isStopped()) break;
       failure = await uploadFile(photoId);
+      if (failure) failedIds.add(photoId);
     }
     failure ??= findInvalidPhoto();
     if (failure) reportFailure(failure);

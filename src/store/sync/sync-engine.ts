@@ -10,7 +10,7 @@ import { createRetryingTask, type RetryingTask, type TaskState } from './retryin
 import { syncRows } from './row-sync';
 import type { Session } from './session';
 import type { SyncContext, SyncRun } from './sync-context';
-import { hasStatus } from './sync-failure';
+import { hasStatus, type SyncFailure } from './sync-failure';
 
 type Options = Pick<Services, 'network' | 'lifecycle'> & {
   backup: BackupServices;
@@ -64,7 +64,7 @@ export function createSyncEngine(options: Options): SyncEngine {
     });
   }
 
-  async function runRowSync(reportFailure: Parameters<SyncRun>[0]): Promise<void> {
+  async function runRowSync(reportFailure: (failure: SyncFailure) => void): Promise<void> {
     await syncRows(context, { onFailure: reportFailure, onPageSaved: (page) => downloader.markAsPulled(page.photos) });
     if (isStopped) return;
     const { failure } = rowTask.getState();
