@@ -44,7 +44,7 @@ export function createPreviewServices(): Services & { dialogs: FakeDialogs } {
     ? createScenarioStorage(scenario)
     : { storage: createMmkvStorage(), photoFiles: createFakePhotoFiles() };
   const network = scenario === 'offline' ? createFakeNetwork(false) : createBrowserNetwork();
-  const backup = createPreviewBackupServices({ scenario, httpClient, storage, network, photoFiles });
+  const backup = createPreviewBackupServices({ scenario, httpClient, storage, network });
   if (scenario === 'write-error') Object.assign(storage, { isFull: true });
 
   return {

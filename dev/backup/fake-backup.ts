@@ -1,6 +1,5 @@
 import type { BackupServices } from '@/services/backup/backup-services';
 import type { Network } from '@/services/network';
-import type { PhotoFiles } from '@/services/photo-files';
 import { SESSION_KEY, type Session } from '@/store/sync/session';
 import { createFakeStorage } from '../fakes/storage';
 import { createFakeIdentity, type FakeIdentity } from './fake-identity';
@@ -16,7 +15,7 @@ export type FakeBackupServices = BackupServices & {
   seedSession: () => void;
 };
 
-type Options = { network: Network; photoFiles?: PhotoFiles; server?: FakeServer };
+type Options = { network: Network; server?: FakeServer };
 
 /** One device's backup services, signed out. Devices that share `server` sync with each other. */
 export function createFakeBackupServices({ network, server = createFakeServer() }: Options): FakeBackupServices {

@@ -4,7 +4,6 @@ import { resetBackupLink } from '@/lib/sync/queue';
 import type { BackupServices } from '@/services/backup/backup-services';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Network } from '@/services/network';
-import type { PhotoFiles } from '@/services/photo-files';
 import { createNotebookStore } from '@/store/notebook-store';
 import { LAST_SYNC_AT_KEY } from '@/store/sync/sync-store';
 import { getPreviewParameter } from '../preview-parameters';
@@ -19,7 +18,6 @@ type Options = {
   httpClient: AxiosInstance;
   storage: KeyValueStorage;
   network: Network;
-  photoFiles?: PhotoFiles;
 };
 
 const PENDING_RECORD_COUNT = 3;

@@ -10,7 +10,7 @@ export type PendingQueue = {
 };
 
 /** Which backup the rows belong to, and how far it has been pulled. Empty before the first sign-in. */
-export type BackupLink = { accountId?: string; backupId?: string; cursor?: string; lastSyncAt?: string };
+export type BackupLink = { accountId?: string; backupId?: string; cursor?: string };
 
 /** All user data on this device. It is immutable, and is stored as one value so that each action is one write. */
 export type Notebook = {

@@ -44,6 +44,7 @@ test('iOS asks only for the camera, photos and location while in use', () => {
   expect(usageDescriptions.map(([key]) => key).sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 });

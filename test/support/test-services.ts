@@ -18,10 +18,9 @@ const createAsyncSpy = () => jest.fn((_url?: string) => Promise.resolve());
 
 export function createTestServices(notebook?: Notebook) {
   const network = createFakeNetwork();
-  const photoFiles = createFakePhotoFiles();
   return {
     network,
-    photoFiles,
+    photoFiles: createFakePhotoFiles(),
     storage: createFakeStorage(notebook),
     dialogs: createFakeDialogs(),
     links: {
@@ -36,7 +35,7 @@ export function createTestServices(notebook?: Notebook) {
     photoPicker: createFakePhotoPicker(),
     DatePicker: FakeDatePicker,
     createUuid: () => randomUUID(),
-    backup: createFakeBackupServices({ network, photoFiles }),
+    backup: createFakeBackupServices({ network }),
     eventCollector: createFakeEventCollector(),
   } satisfies Services;
 }

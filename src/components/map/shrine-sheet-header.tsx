@@ -28,11 +28,11 @@ export function ShrineSheetHeader({ title, shrines, filter, onFilterChange }: Pr
   return (
     <YStack pt={22} pb={2} gap={2}>
       <XStack items="baseline" justify="space-between" gap={12} px="$screenPadding">
-        <MinchoText role="heading" aria-level={1} size="title" shrink={1}>
+        <MinchoText role="heading" size="title" shrink={1}>
           {title}
         </MinchoText>
         <BodyText aria-label={describeProgress(progress)} size="footnote" secondary>
-          <MinchoText size="title" color={visited > 0 ? '$visited' : '$textSecondary'}>
+          <MinchoText size="title" color={progress.visited > 0 ? '$visited' : '$textSecondary'}>
             {progress.visited}
           </MinchoText>
           {` / ${progress.total}`}

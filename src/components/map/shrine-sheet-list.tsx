@@ -78,7 +78,7 @@ function RegionHeading({ region }: { region: Region }): ReactElement {
   const progress = useProgress(getRegionShrines(region.id));
   return (
     <XStack items="baseline" justify="space-between" px="$cardPadding" pt={14} pb={6}>
-      <MinchoText role="heading" aria-level={2} color="$accent">
+      <MinchoText role="heading" color="$accent">
         {region.nameJa}
       </MinchoText>
       <BodyText aria-label={describeProgress(progress)} size="footnote" secondary>

@@ -56,7 +56,7 @@ export function SearchSuggestions({ onSelect }: Props): ReactElement {
 function RegionProvinces({ region, onSelect }: Props & { region: Region }): ReactElement {
   return (
     <XStack items="flex-start" gap={8} pl="$cardPadding" pr={8} py={5}>
-      <BodyText role="heading" aria-level={3} size="footnote" secondary minW={44} py={12}>
+      <BodyText role="heading" size="footnote" secondary minW={44} py={12}>
         {region.nameJa}
       </BodyText>
       <XStack flex={1} flexWrap="wrap" columnGap={6}>

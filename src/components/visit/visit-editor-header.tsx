@@ -17,7 +17,7 @@ export function VisitEditorHeader(): ReactElement {
           <BodyText secondary>キャンセル</BodyText>
         </Touchable>
       </YStack>
-      <BodyText role="heading" aria-level={1} size="rowTitle" bold>
+      <BodyText role="heading" size="rowTitle" bold>
         参拝日
       </BodyText>
       <YStack flex={1} />
