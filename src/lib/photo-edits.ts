@@ -1,6 +1,6 @@
 import { setFlags } from './flags';
-import { getLiveRows, getRecord, type Notebook } from './notebook';
-import { getNextTimestamp, type RowBatch, type SealPhoto } from './rows';
+import { getRecord, type Notebook } from './notebook';
+import { getNextTimestamp, type RowBatch } from './rows';
 
 export type PhotoInput = { shrineId: string; photoIds: readonly string[] };
 
@@ -19,14 +19,4 @@ export function deletePhoto(notebook: Notebook, photoId: string, nowMs: number):
   const photo = notebook.photos.get(photoId);
   if (!photo) return {};
   return { photos: [{ ...photo, updatedAt: getNextTimestamp(photo.updatedAt, nowMs), deleted: true }] };
-}
-
-/** Groups the live photos by shrine id, oldest first. */
-export function groupPhotosByShrine(photos: Notebook['photos']): Map<string, SealPhoto[]> {
-  const sortedPhotos = getLiveRows(photos).sort((first, second) =>
-    first.createdAt + first.id < second.createdAt + second.id ? -1 : 1,
-  );
-  const groups = new Map<string, SealPhoto[]>();
-  for (const photo of sortedPhotos) groups.set(photo.shrineId, [...(groups.get(photo.shrineId) ?? []), photo]);
-  return groups;
 }

@@ -1,14 +1,20 @@
 import { SHRINES } from './catalog';
 import type { Shrine } from './catalog-types';
 import type { Notebook } from './notebook';
-import { groupPhotosByShrine } from './photo-edits';
+import type { SealPhoto } from './rows';
 
 export type BookPhoto = { id: string; shrine: Shrine };
 
+/** Returns the live photos of one shrine, oldest first. */
+export function getShrinePhotos(photos: Notebook['photos'], shrineId: string): SealPhoto[] {
+  return [...photos.values()]
+    .filter((photo) => photo.shrineId === shrineId && !photo.deleted)
+    .sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? -1 : 1));
+}
+
 /** Orders the live photos by shrine as in the catalogue, then oldest first. Unknown shrines are left out. */
 export function listBookPhotos(photos: Notebook['photos']): BookPhoto[] {
-  const groups = groupPhotosByShrine(photos);
-  return SHRINES.flatMap((shrine) => (groups.get(shrine.id) ?? []).map(({ id }) => ({ id, shrine })));
+  return SHRINES.flatMap((shrine) => getShrinePhotos(photos, shrine.id).map(({ id }) => ({ id, shrine })));
 }
 
 /** A selected photo, and the index that it had when it was selected. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getLiveRows, getRecord } from '@/lib/notebook';
 import { NOTEBOOK_LIMITS } from '@/lib/notebook-limits';
-import { groupPhotosByShrine } from '@/lib/photo-edits';
+import { getShrinePhotos } from '@/lib/photo-order';
 import { createJpegBytes } from '../fakes/photo-picker';
 import { createPhotoNotebook, repeatShrineId } from '../fixtures/photo-notebook';
 import { renderApp } from '../support/render-app';
@@ -42,8 +42,8 @@ describe('adding', () => {
 
     await press('button', '写真を選ぶ');
 
-    const rows = groupPhotosByShrine(getStoredNotebook().photos).get(SHRINE_ID);
-    expect(rows?.map(({ id }) => services.photoFiles.files.get(id))).toEqual(chosenPhotos);
+    const rows = getShrinePhotos(getStoredNotebook().photos, SHRINE_ID);
+    expect(rows.map(({ id }) => services.photoFiles.files.get(id))).toEqual(chosenPhotos);
   });
 
   test('cancelling the picker saves nothing', async () => {

@@ -2,6 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import { useRef, type Dispatch, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { CardList, type CardGroup, type CardListHandle } from '@/components/ui/card-list';
+import { ListHeading } from '@/components/ui/section';
 import { useToday } from '@/hooks/use-today';
 import { findPreviousDate, type BulkDraft, type DraftAction } from '@/lib/bulk-draft';
 import { groupByRegion } from '@/lib/catalog';
@@ -24,7 +25,7 @@ function buildRegionGroups(shrines: readonly Shrine[], draft: BulkDraft): CardGr
   return groupByRegion(shrines).map(({ region, rows }) => {
     const checkedCount = rows.filter((shrine) => draft.rows.get(shrine.id)?.isChecked).length;
     const detail = checkedCount > 0 ? `${checkedCount}社を選択` : undefined;
-    return { key: region.id, heading: { title: region.nameJa, detail }, rows };
+    return { key: region.id, heading: <ListHeading title={region.nameJa} detail={detail} />, rows };
   });
 }
 

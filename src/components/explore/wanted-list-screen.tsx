@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ShrineRow } from '@/components/shrine/shrine-row';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListHeading } from '@/components/ui/section';
 import { useFlaggedShrines } from '@/hooks/use-notebook';
 import { groupByRegion } from '@/lib/catalog';
 
@@ -10,7 +11,7 @@ export function WantedListScreen(): ReactElement {
   const shrines = useFlaggedShrines('wanted');
   const groups = groupByRegion(shrines).map(({ region, rows }) => ({
     key: region.id,
-    heading: { title: region.nameJa, detail: `${rows.length}社` },
+    heading: <ListHeading title={region.nameJa} detail={`${rows.length}社`} />,
     rows,
   }));
   return (

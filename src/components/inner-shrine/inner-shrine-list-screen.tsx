@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CardList } from '@/components/ui/card-list';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/screen-layout';
+import { ListHeading } from '@/components/ui/section';
 import { findShrine, groupByRegion, INNER_SHRINES } from '@/lib/catalog';
 import type { InnerShrine } from '@/lib/catalog-types';
 import { InnerShrineRow } from './inner-shrine-row';
@@ -27,7 +28,7 @@ export function InnerShrineListScreen(): ReactElement {
   );
   const groups = groupByRegion(innerShrines).map(({ region, rows }) => ({
     key: region.id,
-    heading: { title: region.nameJa, detail: `${rows.length}か所` },
+    heading: <ListHeading title={region.nameJa} detail={`${rows.length}か所`} />,
     rows,
   }));
   return (

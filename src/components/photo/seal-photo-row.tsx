@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useAddPhotos } from '@/hooks/use-add-photos';
 import { useServices } from '@/hooks/use-app-context';
 import { useNotebook } from '@/hooks/use-notebook';
-import { groupPhotosByShrine } from '@/lib/photo-edits';
+import { getShrinePhotos } from '@/lib/photo-order';
 import { MAX_PHOTOS_PER_SHRINE } from '@/lib/photo-limits';
 import type { SealPhoto } from '@/lib/rows';
 import { AddPhotoButtons } from './add-photo-buttons';
@@ -19,7 +19,7 @@ import { PhotoThumbnail } from './photo-thumbnail';
 /** The 御朱印の写真 section of Shrine detail. */
 export function SealPhotoRow({ shrineId }: { shrineId: string }): ReactElement {
   const photoTable = useNotebook((notebook) => notebook.photos);
-  const photos = groupPhotosByShrine(photoTable).get(shrineId) ?? [];
+  const photos = getShrinePhotos(photoTable, shrineId);
   const { state, addPhotosFrom, resetState } = useAddPhotos(shrineId);
 
   return (

@@ -13,12 +13,12 @@ import { SegmentedControl, type Choice } from '@/components/ui/segmented-control
 import { BodyText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
-import { useNotebook, useProgress } from '@/hooks/use-notebook';
+import { useNotebook } from '@/hooks/use-notebook';
 import { SHRINES } from '@/lib/catalog';
 import { getLiveRows } from '@/lib/notebook';
-import { isComplete } from '@/lib/progress';
+import { countProgress, isComplete } from '@/lib/progress';
 import { CompletionCard } from './completion-card';
-import { GROUP_BUILDERS, renderRecordsRow, type RecordsView } from './record-groups';
+import { renderRecordsRow, useRecordGroups, type RecordsView } from './record-groups';
 import { SummaryCard } from './summary-card';
 
 const VIEW_CHOICES: Choice<RecordsView>[] = [
@@ -30,16 +30,21 @@ const VIEW_CHOICES: Choice<RecordsView>[] = [
 const openBulkEntry = (): void => router.push('/bulk-entry');
 
 export function RecordsScreen(): ReactElement {
-  const progress = useProgress(SHRINES);
-  const tables = useNotebook(({ records, visits, photos }) => ({ records, visits, photos }));
-  const [view, setView] = useState<RecordsView>(isComplete(progress) ? 'sealBook' : 'regions');
-  const hasRecords = progress.visited + progress.wanted + getLiveRows(tables.photos).length > 0;
+  const [view, setView] = useState<RecordsView>('regions');
+  const groups = useRecordGroups(view);
+  const { hasRecords, isCompleted } = useNotebook(({ records, photos }) => {
+    const progress = countProgress(records, SHRINES);
+    return {
+      hasRecords: progress.visited + progress.wanted + getLiveRows(photos).length > 0,
+      isCompleted: isComplete(progress),
+    };
+  });
 
   const header = (
     <YStack gap="$cardGap" pb={view === 'regions' ? '$cardGap' : 0}>
       <SummaryCard />
       {hasRecords && <SegmentedControl label="記録の表示" choices={VIEW_CHOICES} value={view} onChange={setView} />}
-      {view === 'sealBook' && isComplete(progress) && <CompletionCard />}
+      {isCompleted && view !== 'timeline' && <CompletionCard />}
     </YStack>
   );
 
@@ -49,7 +54,7 @@ export function RecordsScreen(): ReactElement {
       <CardList
         hasTabBar
         hasDividers={view !== 'sealBook'}
-        groups={hasRecords ? GROUP_BUILDERS[view](tables) : []}
+        groups={hasRecords ? groups : []}
         renderRow={renderRecordsRow}
         header={header}
         emptyState={<NoRecords title={hasRecords ? 'まだ参拝の記録がありません' : 'まだ記録がありません'} />}

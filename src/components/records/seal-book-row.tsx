@@ -1,15 +1,21 @@
 import { XStack, YStack } from '@tamagui/stacks';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { openPhotoViewer } from '@/components/photo/open-photo-viewer';
 import { PhotoThumbnail } from '@/components/photo/photo-thumbnail';
 import { openShrine } from '@/components/shrine/open-shrine';
 import { ProvinceSeal } from '@/components/shrine/province-seal';
+import { Badge } from '@/components/ui/badge';
 import { useContentWidth } from '@/components/ui/screen-layout';
+import { ListHeading } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useShrineRecord } from '@/hooks/use-notebook';
-import type { Shrine } from '@/lib/catalog-types';
+import { useNotebook, useProgress, useShrineRecord } from '@/hooks/use-notebook';
+import { getRegionShrines } from '@/lib/catalog';
+import type { Region, Shrine } from '@/lib/catalog-types';
 import { describeFlags, getShrineState } from '@/lib/flags';
+import { getShrinePhotos } from '@/lib/photo-order';
+import { isComplete } from '@/lib/progress';
 import { formatCaptionName, formatProvinceStem } from '@/lib/shrine-labels';
 
 export const SEALS_PER_ROW = 4;
@@ -17,22 +23,31 @@ const SIDE_PADDING = 6;
 // A collected seal is set a little askew, as if stamped by hand.
 const TILTS = ['-2deg', '1.5deg', '-1deg', '2.5deg', '1deg'];
 
-export type SealBookEntry = { shrine: Shrine; photoId?: string };
+export function SealBookHeading({ region }: { region: Region }): ReactElement {
+  const progress = useProgress(getRegionShrines(region.id));
+  return (
+    <ListHeading title={region.nameJa} detail={`御朱印 ${progress.seal} / ${progress.total}`}>
+      {isComplete(progress) && <Badge tone="positive" icon={CircleCheck} label="全社参拝" />}
+    </ListHeading>
+  );
+}
 
-export function SealBookRow({ entries }: { entries: readonly SealBookEntry[] }): ReactElement {
+export function SealBookRow({ shrines }: { shrines: readonly Shrine[] }): ReactElement {
   const cellWidth = Math.floor((useContentWidth() - 2 * SIDE_PADDING) / SEALS_PER_ROW);
   return (
     <XStack px={SIDE_PADDING} py={10}>
       {/* Index keys let the list recycle a row's cells. */}
-      {entries.map((entry, index) => (
-        <SealBookCell key={index} {...entry} width={cellWidth} />
+      {shrines.map((shrine, index) => (
+        <SealBookCell key={index} shrine={shrine} width={cellWidth} />
       ))}
     </XStack>
   );
 }
 
-function SealBookCell({ shrine, photoId, width }: SealBookEntry & { width: number }): ReactElement {
+function SealBookCell({ shrine, width }: { shrine: Shrine; width: number }): ReactElement {
   const record = useShrineRecord(shrine.id);
+  const photos = useNotebook((notebook) => notebook.photos);
+  const photoId = getShrinePhotos(photos, shrine.id)[0]?.id;
   const state = getShrineState(record);
   const size = Math.round(width * 0.76);
   const tilt = state === 'seal' ? TILTS[shrine.reading.length % TILTS.length] : undefined;

@@ -1,7 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { InnerShrineSection } from '@/components/inner-shrine/inner-shrine-section';
 import { NearbyShrines } from '@/components/map/nearby-shrines';
 import { SealPhotoRow } from '@/components/photo/seal-photo-row';
@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/card';
 import { FactRow } from '@/components/ui/fact-row';
 import { VisitList } from '@/components/visit/visit-list';
 import { findShrine } from '@/lib/catalog';
+import type { Shrine } from '@/lib/catalog-types';
 import { AccessSection } from './access-section';
 import { DeitySection } from './deity-section';
 import { FlagToggles } from './flag-toggles';
@@ -35,11 +36,22 @@ export function ShrineScreen(): ReactElement {
           <FactRow icon={Info} text={shrine.note} />
         </Card>
       )}
+      <GuideSections shrine={shrine} />
+    </ArticleScrollView>
+  );
+}
+
+/** These start below the fold, so they render after the screen's first paint. */
+function GuideSections({ shrine }: { shrine: Shrine }): ReactElement | null {
+  const hasPainted = useDeferredValue(true, false);
+  if (!hasPainted) return null;
+  return (
+    <>
       <AccessSection shrine={shrine} />
       <SocialSection shrine={shrine} />
       <InnerShrineSection shrineId={shrine.id} />
       <NearbyShrines shrine={shrine} />
       <SourceSection sourceIds={[...shrine.access.sourceIds, ...shrine.sourceIds]} />
-    </ArticleScrollView>
+    </>
   );
 }

@@ -1,20 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef, type ComponentProps, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from './card';
 import { CONTENT_COLUMN_STYLE, useContentPadding } from './screen-layout';
-import { ListHeading } from './section';
-
-type Heading = ComponentProps<typeof ListHeading>;
 
 /** Rows of one `type` are recycled together. */
 type ListRow = { id: string; type?: string };
 
-export type CardGroup<Row> = { key: string; heading?: Heading; rows: readonly Row[] };
+export type CardGroup<Row> = { key: string; heading?: ReactElement; rows: readonly Row[] };
 
 export type CardListHandle = { scrollToRow: (rowId: string) => void };
 
-type Item<Row> = { key: string } & ({ heading: Heading } | { row: Row; isFirst: boolean; isLast: boolean });
+type Item<Row> = { key: string } & ({ heading: ReactElement } | { row: Row; isFirst: boolean; isLast: boolean });
 
 type Props<Row> = {
   ref?: Ref<CardListHandle>;
@@ -54,7 +51,7 @@ export function CardList<Row extends ListRow>({ ref, ...props }: Props<Row>): Re
   }));
 
   function renderItem({ item }: { item: Item<Row> }): ReactElement {
-    if ('heading' in item) return <ListHeading {...item.heading} />;
+    if ('heading' in item) return item.heading;
     return (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast} hasDivider={hasDividers}>
         {renderRow(item.row)}
