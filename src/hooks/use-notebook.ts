@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { SHRINES } from '@/lib/catalog';
@@ -15,15 +16,20 @@ export function useNotebook<Selected>(select: (notebook: Notebook) => Selected):
   );
 }
 
+/** For summaries of many shrines. They follow one paint behind, so that they never delay the control that was tapped. */
+export function useDeferredNotebook<Selected>(select: (notebook: Notebook) => Selected): Selected {
+  return useDeferredValue(useNotebook(select));
+}
+
 export function useShrineRecord(shrineId: string): ShrineRecord | undefined {
   return useNotebook((notebook) => notebook.records.get(shrineId));
 }
 
 export function useProgress(shrines: readonly Shrine[]): Progress {
-  return useNotebook((notebook) => countProgress(notebook.records, shrines));
+  return useDeferredNotebook((notebook) => countProgress(notebook.records, shrines));
 }
 
 /** Returns the catalogue's shrines that have `flag` on, in catalogue order. */
 export function useFlaggedShrines(flag: Flag): Shrine[] {
-  return useNotebook((notebook) => SHRINES.filter((shrine) => notebook.records.get(shrine.id)?.[flag]));
+  return useDeferredNotebook((notebook) => SHRINES.filter((shrine) => notebook.records.get(shrine.id)?.[flag]));
 }

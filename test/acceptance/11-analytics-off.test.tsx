@@ -13,7 +13,7 @@ async function browseFiveScreens(press: (role: string, name: string | RegExp) =>
 
 test('with analytics off, browsing five screens sends nothing', async () => {
   const { press, services } = await renderApp('/settings');
-  await fireEvent(await screen.findByRole('switch', { name: '匿名の利用状況を送る' }), 'valueChange', false);
+  await fireEvent(await screen.findByLabelText('匿名の利用状況を送る'), 'valueChange', false);
 
   await browseFiveScreens(press);
 

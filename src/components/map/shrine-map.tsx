@@ -38,6 +38,7 @@ type Props = {
 /** The map area: pins, floating controls and notices. */
 export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactElement {
   const mapRef = useRef<MapHandle>(null);
+  const [movedCamera, setMovedCamera] = useState<Camera>();
   const tileStatus = useTileStatus();
   const { position, failure, isLocating, requestPosition, dismissFailure } = useCurrentPosition();
 
@@ -48,7 +49,6 @@ export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactE
     bottom: FIT_MARGIN,
     left: FIT_MARGIN,
   });
-  const [movedCamera, setMovedCamera] = useState<Camera>();
   const camera = movedCamera ?? fittedCamera;
   const isFitted = isSimilarCamera(camera, fittedCamera);
   const pins = useShrinePins(filteredShrines, quantizeScale(camera.scale));

@@ -1,4 +1,4 @@
-import { useNotebook } from '@/hooks/use-notebook';
+import { useDeferredNotebook } from '@/hooks/use-notebook';
 import type { Shrine } from '@/lib/catalog-types';
 import { describeFlags, getShrineState } from '@/lib/flags';
 import { layOutPins } from '@/lib/pin-layout';
@@ -8,7 +8,7 @@ export type ShrinePin = MapPin & { isCrowded: boolean };
 
 /** Returns one pin for each of `shrines`, laid out for `scale`, that follows its record. */
 export function useShrinePins(shrines: readonly Shrine[], scale: number): ShrinePin[] {
-  const records = useNotebook((notebook) => notebook.records);
+  const records = useDeferredNotebook((notebook) => notebook.records);
   const placements = layOutPins(shrines, scale);
   return placements.map(({ site: { id, nameJa }, ...placement }) => {
     const record = records.get(id);

@@ -27,7 +27,10 @@ export function SearchResultRow({ result: { shrine, matches } }: { result: Searc
     <ShrineRow
       shrine={shrine}
       subtitle={formatProvinceAndPrefecture(shrine)}
-      childrenLabel={matches.map(({ field, text }) => `${FIELD_LABELS[field]} ${text}`).join('、')}
+      childrenLabel={matches
+        .filter(({ field }) => field !== 'name')
+        .map(({ field, text }) => `${FIELD_LABELS[field]} ${text}`)
+        .join('、')}
     >
       {matches.map((match, index) => (
         <MatchedField key={index} match={match} />

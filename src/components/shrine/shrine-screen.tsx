@@ -28,6 +28,17 @@ export function ShrineScreen(): ReactElement {
         <ShrineHeading shrine={shrine} />
         <FlagToggles shrineId={shrine.id} />
       </YStack>
+      <ShrineSections shrine={shrine} />
+    </ArticleScrollView>
+  );
+}
+
+/** These render after the first paint, while the screen slides in, so that a tap opens the shrine at once. */
+function ShrineSections({ shrine }: { shrine: Shrine }): ReactElement | null {
+  const hasPainted = useDeferredValue(true, false);
+  if (!hasPainted) return null;
+  return (
+    <>
       <VisitList shrineId={shrine.id} />
       <SealPhotoRow shrineId={shrine.id} />
       <DeitySection deities={shrine.deities} />
@@ -36,17 +47,6 @@ export function ShrineScreen(): ReactElement {
           <FactRow icon={Info} text={shrine.note} />
         </Card>
       )}
-      <GuideSections shrine={shrine} />
-    </ArticleScrollView>
-  );
-}
-
-/** These start below the fold, so they render after the screen's first paint. */
-function GuideSections({ shrine }: { shrine: Shrine }): ReactElement | null {
-  const hasPainted = useDeferredValue(true, false);
-  if (!hasPainted) return null;
-  return (
-    <>
       <AccessSection shrine={shrine} />
       <SocialSection shrine={shrine} />
       <InnerShrineSection shrineId={shrine.id} />

@@ -27,6 +27,11 @@ import { VisitDateField } from './visit-date-field';
 import { VisitEditorHeader } from './visit-editor-header';
 import { VisitNoteField } from './visit-note-field';
 
+function restoreVisit(visit: Visit, saveChanges: ReturnType<typeof useSaveChanges>): void {
+  const message = saveChanges((notebook, nowMs) => ({ visits: [buildVisit(notebook, visit, nowMs)] }));
+  if (message !== undefined) showToast(message, { label: '再試行', onPress: () => restoreVisit(visit, saveChanges) });
+}
+
 /** Without `visit` it adds a visit, dated today until the user changes it. */
 export function VisitEditor({ shrine, visit }: { shrine: Shrine; visit?: Visit }): ReactElement {
   const { createUuid } = useServices();
@@ -61,14 +66,9 @@ export function VisitEditor({ shrine, visit }: { shrine: Shrine; visit?: Visit }
     else scrollViewRef.current?.scrollToEnd();
   }
 
-  function restoreVisit(deletedVisit: Visit): void {
-    const message = saveChanges((notebook, nowMs) => ({ visits: [buildVisit(notebook, deletedVisit, nowMs)] }));
-    if (message !== undefined) showToast(message, { label: '再試行', onPress: () => restoreVisit(deletedVisit) });
-  }
-
   function deleteWithUndo(deletedVisit: Visit): void {
     if (!saveAndClose((notebook, nowMs) => deleteVisit(notebook, deletedVisit.id, nowMs))) return;
-    showToast('参拝日を削除しました', { label: '元に戻す', onPress: () => restoreVisit(deletedVisit) });
+    showToast('参拝日を削除しました', { label: '元に戻す', onPress: () => restoreVisit(deletedVisit, saveChanges) });
   }
 
   return (
