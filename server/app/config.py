@@ -1,8 +1,11 @@
 """Settings, read from environment variables. Each process loads only the class that it needs."""
 
+import os
+from pathlib import Path
 from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import (
+    AfterValidator,
     DirectoryPath,
     EmailStr,
     PositiveInt,
@@ -16,6 +19,12 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from app.auth.schemas import Provider
 
 
+def require_writable(directory: Path) -> Path:
+    if not os.access(directory, os.W_OK | os.X_OK):
+        raise ValueError("Directory is not writable")
+    return directory
+
+
 class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
@@ -25,7 +34,7 @@ class DatabaseSettings(EnvironmentSettings):
 
 
 class StorageSettings(DatabaseSettings):
-    photo_directory: DirectoryPath
+    photo_directory: Annotated[DirectoryPath, AfterValidator(require_writable)]
 
 
 class ServerSettings(StorageSettings):

@@ -7,12 +7,13 @@ from typing import Any
 import httpx
 from fastapi import FastAPI
 
+from app.access_log import AccessLogMiddleware
 from app.api import create_api
 from app.auth.id_tokens import IdTokenVerifier
+from app.body_limit import BodyTooLargeMiddleware
 from app.config import ServerSettings, load_settings
 from app.database import Database
 from app.error_handlers import register_error_handlers
-from app.middleware import AccessLogMiddleware, BodyTooLargeMiddleware
 from app.photos.storage import PhotoStorage
 from app.rate_limits import AddressRateLimiter
 from app.resources import Resources
@@ -25,6 +26,8 @@ QUERY_TIMEOUT_SECONDS = 10
 UVICORN_OPTIONS: dict[str, Any] = {
     "access_log": False,
     "server_header": False,
+    # An idle device repeats the same pull URL, and a photo's 404 is temporary.
+    "headers": [("Cache-Control", "no-store")],
     "timeout_graceful_shutdown": 20,
     # The only message that a client sends is its session token.
     "ws_max_size": 1024,

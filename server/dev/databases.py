@@ -63,15 +63,20 @@ def prepare_database(url: str) -> None:
 @contextmanager
 def create_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server of `server_url`."""
-    url = replace_database_name(server_url, f"ichinomichi_temporary_{uuid4().hex}")
+    name = f"ichinomichi_temporary_{uuid4().hex}"
+    url = replace_database_name(server_url, name)
     try:
         prepare_database(url)
         yield url
     finally:
+        # WITH (FORCE) fails for a role that may not terminate a running autovacuum worker.
+        maintenance_url = replace_database_name(url, "postgres")
         execute_statement(
-            replace_database_name(url, "postgres"),
-            f"DROP DATABASE IF EXISTS {quote_database_name(url)} WITH (FORCE)",
+            maintenance_url,
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            f" WHERE datname = '{name}' AND usename = current_user",
         )
+        execute_statement(maintenance_url, f"DROP DATABASE IF EXISTS {name}")
 
 
 def describe_connection_failure(url: str, error: Exception) -> str:

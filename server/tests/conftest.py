@@ -23,7 +23,7 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def sql(database_url):
+def execute_sql(database_url):
     return partial(run_sql, database_url)
 
 
@@ -63,5 +63,5 @@ def list_files(settings):
 
 
 @pytest.fixture
-def empty_counters(sql):
-    sql("TRUNCATE event_counters, sent_reports")
+def empty_counters(execute_sql):
+    execute_sql("TRUNCATE event_counters, sent_reports")

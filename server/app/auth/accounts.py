@@ -21,11 +21,15 @@ def derive_account_id(provider: Provider, subject: str) -> UUID:
 
 
 async def delete_account(database: Database, storage: PhotoStorage, account_id: UUID) -> None:
-    async with database.connect() as connection:
+    async with database.begin() as connection:
         await connection.execute(
             delete(AccountRow)
             .where(AccountRow.id == account_id)
             .returning(notify_account(AccountRow.id))
+        )
+        # These rows have no foreign key, because a restored file may have no account.
+        await connection.execute(
+            delete(OrphanFileRow).where(OrphanFileRow.account_id == account_id)
         )
     # After a restore, the operator repeats the deletions that these lines list.
     logger.info("Deleted account %s", account_id)

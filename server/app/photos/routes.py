@@ -57,4 +57,4 @@ async def download_photo(
     content = await load_photo(
         resources.database, resources.photo_storage, session.account_id, photo_id
     )
-    return Response(content, media_type="image/jpeg", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="image/jpeg")

@@ -2,7 +2,6 @@
 
 import asyncio
 import os
-import shutil
 from contextlib import suppress
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -20,6 +19,15 @@ def flush_directory(directory: Path) -> None:
         os.fsync(descriptor)
     finally:
         os.close(descriptor)
+
+
+def delete_directory(directory: Path) -> None:
+    """Unlike `shutil.rmtree`, continue when a concurrent request removes or adds a file."""
+    for path in list(directory.glob("*")):
+        path.unlink(missing_ok=True)
+    # An upload in flight may have added a file, which it deletes on finding no row.
+    with suppress(OSError):
+        directory.rmdir()
 
 
 class PhotoStorage:
@@ -60,5 +68,4 @@ class PhotoStorage:
             await aiofiles.os.remove(self.get_path(account_id, photo_id))
 
     async def delete_account_files(self, account_id: UUID) -> None:
-        with suppress(FileNotFoundError):
-            await asyncio.to_thread(shutil.rmtree, self.root / str(account_id))
+        await asyncio.to_thread(delete_directory, self.root / str(account_id))

@@ -36,7 +36,7 @@ async def require_live_row(database: Database, account_id: UUID, photo_id: str) 
         raise PhotoNotFoundError
 
 
-async def announce_file(database: Database, account_id: UUID, photo_id: str) -> None:
+async def mark_row_changed(database: Database, account_id: UUID, photo_id: str) -> None:
     """Make the account's devices pull the row again, so that they fetch its file."""
     changed_row = (
         update(PhotoRow)
@@ -63,10 +63,15 @@ async def store_photo(
         decoding_executor, lambda: sanitize_jpeg(upload.file.read())
     )
     if not await storage.has_file(account_id, photo_id):
-        await storage.write_file(account_id, photo_id, content)
+        try:
+            await storage.write_file(account_id, photo_id, content)
+        except FileNotFoundError:
+            # Deleting the account removes its directory, also during a write.
+            await require_live_row(database, account_id, photo_id)
+            raise
     try:
         # Also on a repeated upload, because the first may have failed after writing the file.
-        await announce_file(database, account_id, photo_id)
+        await mark_row_changed(database, account_id, photo_id)
     except PhotoNotFoundError:
         # The row or the account was deleted during the upload.
         await storage.delete_file(account_id, photo_id)

@@ -53,12 +53,12 @@ async def send_changes(
     session = await find_session(database, token)
     if session is None:
         return
-    announced_at = None
+    notified_changed_at = None
     with listener.subscribe(session.account_id) as wakeup:
         # Each read follows the subscription, so no change or revocation falls between them.
         while session := await find_session(database, token):
-            if session.last_changed_at != announced_at:
-                announced_at = session.last_changed_at
+            if session.last_changed_at != notified_changed_at:
+                notified_changed_at = session.last_changed_at
                 await websocket.send_json({"type": "changed"})
             await wakeup.wait()
             wakeup.clear()

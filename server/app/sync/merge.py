@@ -62,10 +62,10 @@ def merge_photo(stored: Columns, incoming: Columns) -> dict[str, ColumnElement[b
 def build_upsert(model: type[SyncedRow], merge_rule: MergeRule) -> Insert:
     """Return the upsert of the parameter `rows`, a JSON array of objects keyed by column name."""
     stored = model.__table__.columns
-    pushed_columns = [each for each in stored if each.name not in ("account_id", "changed_at")]
+    pushed_columns = [field for field in stored if field.name not in ("account_id", "changed_at")]
     rows = (
         func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
-        .table_valued(*(column(each.name, each.type) for each in pushed_columns))
+        .table_valued(*(column(field.name, field.type) for field in pushed_columns))
         .render_derived(with_types=True)
     )
     statement = insert(model).from_select(

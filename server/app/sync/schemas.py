@@ -10,7 +10,8 @@ from app.schemas import ApiModel, Omittable, ResponseModel
 
 MAX_PUSH_ROWS = 500
 MAX_NOTE_LENGTH = 500
-MIN_VISIT_YEAR = 600
+# The app refuses a whole pulled page that has an earlier date or timestamp.
+MIN_YEAR = 600
 
 Precision = Literal["day", "month", "year", "unknown"]
 PRECISION_BY_DATE_LENGTH: dict[int, Precision] = {0: "unknown", 4: "year", 7: "month", 10: "day"}
@@ -18,9 +19,11 @@ PRECISION_BY_DATE_LENGTH: dict[int, Precision] = {0: "unknown", 4: "year", 7: "m
 
 def validate_timestamp(value: str) -> str:
     try:
-        datetime.datetime.fromisoformat(value)
+        instant = datetime.datetime.fromisoformat(value)
     except ValueError:
         raise ValueError("timestamp does not exist in the calendar") from None
+    if instant.year < MIN_YEAR:
+        raise ValueError(f"timestamp must not be before the year {MIN_YEAR}")
     return value
 
 
@@ -29,8 +32,8 @@ def validate_visit_date(value: str) -> str:
         first_day = datetime.date.fromisoformat(f"{value}-01-01"[:10])
     except ValueError:
         raise ValueError("date does not exist in the calendar") from None
-    if first_day.year < MIN_VISIT_YEAR:
-        raise ValueError(f"date must not be before the year {MIN_VISIT_YEAR}")
+    if first_day.year < MIN_YEAR:
+        raise ValueError(f"date must not be before the year {MIN_YEAR}")
     return value
 
 

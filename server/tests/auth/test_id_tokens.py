@@ -24,7 +24,7 @@ class KeyServer:
         self.requested_urls = []
         self.now = 0
 
-    def respond(self, request):
+    def serve_request(self, request):
         self.requested_urls.append(str(request.url))
         response = self.handle_request(request)
         response.headers["Cache-Control"] = "public, max-age=600"
@@ -40,7 +40,7 @@ def keys(monkeypatch):
 
 @pytest.fixture
 def sign_in(settings, keys):
-    with serve_app(create_app(settings, httpx.MockTransport(keys.respond))) as client:
+    with serve_app(create_app(settings, httpx.MockTransport(keys.serve_request))) as client:
 
         def post_token(id_token, provider="apple"):
             body = {"provider": provider, "idToken": id_token, "nonce": NONCE}
@@ -164,7 +164,7 @@ def test_unconfigured_provider_is_refused(settings, keys):
     apple_settings = settings.model_copy(update={"google_client_id": None})
     id_token = sign_token(keys.issuer, Provider.GOOGLE)
 
-    with serve_app(create_app(apple_settings, httpx.MockTransport(keys.respond))) as client:
+    with serve_app(create_app(apple_settings, httpx.MockTransport(keys.serve_request))) as client:
         body = {"provider": "google", "idToken": id_token, "nonce": NONCE}
         response = client.post("/sessions", json=body)
 

@@ -9,8 +9,8 @@ from tests.support.rows import build_record, build_visit
 INVALID_SESSION = (401, "invalidSession")
 
 
-def age_sessions(sql, device, day_count):
-    sql(
+def age_sessions(execute_sql, device, day_count):
+    execute_sql(
         "UPDATE sessions SET last_used_at = last_used_at - make_interval(days => $2)"
         " WHERE account_id = $1",
         device.account_id,
@@ -31,8 +31,8 @@ def test_account_id_of_an_identity_never_changes(client):
     assert Device(client, "000123.abc").account_id == "56d9152a-f040-5d4a-a730-fb7600086157"
 
 
-def test_only_the_hash_of_a_token_is_stored(device, sql):
-    rows = sql("SELECT token_hash FROM sessions WHERE account_id = $1", device.account_id)
+def test_only_the_hash_of_a_token_is_stored(device, execute_sql):
+    rows = execute_sql("SELECT token_hash FROM sessions WHERE account_id = $1", device.account_id)
 
     assert rows == [(hashlib.sha256(device.token.encode()).digest(),)]
 
@@ -55,38 +55,38 @@ def test_route_requires_a_session(client, method, path, headers):
 
 
 def test_sign_out_revokes_only_this_session(device, second_device):
-    assert device.request("DELETE", "/sessions/current").status_code == 204
+    assert device.send_request("DELETE", "/sessions/current").status_code == 204
 
-    assert get_error(device.request("GET", "/sync")) == INVALID_SESSION
-    assert second_device.request("GET", "/sync").status_code == 200
-
-
-def test_session_expires_after_a_year_without_use(device, sql):
-    age_sessions(sql, device, 366)
-
-    assert get_error(device.request("GET", "/sync")) == INVALID_SESSION
+    assert get_error(device.send_request("GET", "/sync")) == INVALID_SESSION
+    assert second_device.send_request("GET", "/sync").status_code == 200
 
 
-def test_use_renews_a_session(device, sql):
-    age_sessions(sql, device, 364)
-    device.pull()
-    age_sessions(sql, device, 364)
+def test_session_expires_after_a_year_without_use(device, execute_sql):
+    age_sessions(execute_sql, device, 366)
 
-    assert device.request("GET", "/sync").status_code == 200
+    assert get_error(device.send_request("GET", "/sync")) == INVALID_SESSION
+
+
+def test_use_renews_a_session(device, execute_sql):
+    age_sessions(execute_sql, device, 364)
+    device.pull_page()
+    age_sessions(execute_sql, device, 364)
+
+    assert device.send_request("GET", "/sync").status_code == 200
 
 
 def test_account_deletion_revokes_every_session(device, second_device):
-    assert device.request("DELETE", "/account").status_code == 204
+    assert device.send_request("DELETE", "/account").status_code == 204
 
-    assert get_error(device.request("GET", "/sync")) == INVALID_SESSION
-    assert get_error(second_device.request("GET", "/sync")) == INVALID_SESSION
+    assert get_error(device.send_request("GET", "/sync")) == INVALID_SESSION
+    assert get_error(second_device.send_request("GET", "/sync")) == INVALID_SESSION
 
 
 def test_account_deletion_removes_rows_and_files(client, device, list_files):
-    device.push(records=[build_record()], visits=[build_visit()])
+    device.push_rows(records=[build_record()], visits=[build_visit()])
     device.add_photo()
 
-    device.request("DELETE", "/account")
+    device.send_request("DELETE", "/account")
 
     assert Device(client, device.subject).pull_rows() == []
     assert list_files(device) == []
@@ -95,16 +95,16 @@ def test_account_deletion_removes_rows_and_files(client, device, list_files):
 def test_account_deletion_keeps_other_accounts(device, other_account):
     photo = other_account.add_photo()
 
-    device.request("DELETE", "/account")
+    device.send_request("DELETE", "/account")
 
-    assert other_account.download(photo).status_code == 200
+    assert other_account.download_photo(photo).status_code == 200
 
 
 def test_sign_in_after_deletion_starts_a_new_backup_of_the_same_account(client, device):
-    deleted_backup_id = device.pull()["backupId"]
-    device.request("DELETE", "/account")
+    deleted_backup_id = device.pull_page()["backupId"]
+    device.send_request("DELETE", "/account")
 
     returning_device = Device(client, device.subject)
 
     assert returning_device.account_id == device.account_id
-    assert returning_device.pull()["backupId"] != deleted_backup_id
+    assert returning_device.pull_page()["backupId"] != deleted_backup_id

@@ -28,11 +28,13 @@ def test_events_add_to_one_counter_per_kind_and_screen(client):
     assert get_counts(client) == [crash, {**VIEW, "count": 1051}]
 
 
-def test_events_are_counted_on_the_day_in_japan(client, sql):
+def test_events_are_counted_on_the_day_in_japan(client, execute_sql):
     post_events(client, [VIEW])
 
     expected_day = (datetime.now(UTC) + timedelta(hours=9)).date()
-    assert sql("SELECT * FROM event_counters") == [(expected_day, "screenView", "explore", 1)]
+    assert execute_sql("SELECT * FROM event_counters") == [
+        (expected_day, "screenView", "explore", 1)
+    ]
 
 
 def test_concurrent_batches_in_opposite_orders_lose_no_count(client):

@@ -6,9 +6,9 @@ from app.events.counters import get_current_day
 
 
 @pytest.fixture
-def advance_days(sql):
+def advance_days(execute_sql):
     def age_orphan_rows(day_count):
-        sql(
+        execute_sql(
             "UPDATE orphan_files SET detected_at = detected_at - make_interval(days => $1)",
             day_count,
         )
@@ -17,17 +17,17 @@ def advance_days(sql):
 
 
 @pytest.fixture
-def orphan(device, sql):
+def orphan(device, execute_sql):
     """A photo whose file is stored and whose row is lost, as after a database restore."""
     photo = device.add_photo()
-    sql("DELETE FROM photos WHERE id = $1", photo["id"])
+    execute_sql("DELETE FROM photos WHERE id = $1", photo["id"])
     return photo
 
 
-def test_only_expired_sessions_are_deleted(run_task, device, other_account, sql):
+def test_only_expired_sessions_are_deleted(run_task, device, other_account, execute_sql):
     account_ids = [device.account_id, other_account.account_id]
     for account_id, day_count in zip(account_ids, (366, 364), strict=True):
-        sql(
+        execute_sql(
             "UPDATE sessions SET last_used_at = now() - make_interval(days => $2)"
             " WHERE account_id = $1",
             account_id,
@@ -36,13 +36,15 @@ def test_only_expired_sessions_are_deleted(run_task, device, other_account, sql)
 
     run_task("delete_expired_sessions")
 
-    rows = sql("SELECT account_id::text FROM sessions WHERE account_id = ANY($1)", account_ids)
+    rows = execute_sql(
+        "SELECT account_id::text FROM sessions WHERE account_id = ANY($1)", account_ids
+    )
     assert rows == [(other_account.account_id,)]
 
 
 @pytest.mark.usefixtures("empty_counters")
-def test_only_counters_older_than_13_months_are_deleted(run_task, sql):
-    sql(
+def test_only_counters_older_than_13_months_are_deleted(run_task, execute_sql):
+    execute_sql(
         "INSERT INTO event_counters VALUES"
         " ($1::date - interval '13 months', 'crash', 'records', 1),"
         " ($1::date - interval '13 months 1 day', 'crash', 'search', 1)",
@@ -50,7 +52,7 @@ def test_only_counters_older_than_13_months_are_deleted(run_task, sql):
     )
 
     assert [run_task("delete_old_counters"), run_task("delete_old_counters")] == [1, 0]
-    assert sql("SELECT screen FROM event_counters") == [("records",)]
+    assert execute_sql("SELECT screen FROM event_counters") == [("records",)]
 
 
 @pytest.mark.usefixtures("orphan")
@@ -79,12 +81,21 @@ def test_old_file_is_kept_for_a_week_after_losing_its_row(
 
 def test_file_whose_row_returned_is_kept(run_task, device, orphan, advance_days):
     run_task("delete_orphan_files")
-    device.push(photos=[orphan])
+    device.push_rows(photos=[orphan])
     advance_days(7)
 
     run_task("delete_orphan_files")
 
-    assert device.download(orphan).status_code == 200
+    assert device.download_photo(orphan).status_code == 200
+
+
+@pytest.mark.usefixtures("orphan")
+def test_account_deletion_removes_its_orphan_rows(run_task, device, execute_sql):
+    run_task("delete_orphan_files")
+
+    device.send_request("DELETE", "/account")
+
+    assert execute_sql("SELECT FROM orphan_files WHERE account_id = $1", device.account_id) == []
 
 
 def test_only_old_partial_files_are_deleted(run_task, device, settings, list_files):

@@ -28,9 +28,9 @@ def mail_daily_report(mail_app):
     return mail_app.tasks["app.jobs.tasks.mail_daily_report"]
 
 
-def test_worker_mails_yesterdays_counts(mail_app, mail_daily_report, mailbox, sql):
+def test_worker_mails_yesterdays_counts(mail_app, mail_daily_report, mailbox, execute_sql):
     yesterday = get_current_day() - timedelta(days=1)
-    sql(
+    execute_sql(
         "INSERT INTO event_counters VALUES ($1, 'screenView', 'explore', 40),"
         " ($1, 'screenView', 'shrine', 1200), ($1, 'crash', 'regionMap', 3),"
         " ($1::date + 1, 'crash', 'search', 9), ($1::date - 1, 'crash', 'search', 9)",

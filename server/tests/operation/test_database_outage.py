@@ -28,18 +28,21 @@ def client(settings, outage_url):
 
 
 @pytest.fixture
-def stop_database(outage_url, sql):
+def stop_database(outage_url, execute_sql):
     name = databases.quote_database_name(outage_url)
-    backends = "FROM pg_stat_activity WHERE datname = $1"
+    # Only a superuser may terminate an autovacuum worker.
+    backends = "FROM pg_stat_activity WHERE datname = $1 AND usename = current_user"
 
     @contextmanager
     def refuse_connections():
-        sql(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+        execute_sql(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
         try:
-            wait_until(lambda: not sql(f"SELECT pg_terminate_backend(pid) {backends}", name[1:-1]))
+            wait_until(
+                lambda: not execute_sql(f"SELECT pg_terminate_backend(pid) {backends}", name[1:-1])
+            )
             yield
         finally:
-            sql(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+            execute_sql(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
 
     return refuse_connections
 
@@ -53,13 +56,13 @@ def test_health_follows_the_database(client, stop_database):
 
 def test_outage_is_503_not_401(device, stop_database):
     with stop_database():
-        assert get_error(device.request("GET", "/sync")) == DATABASE_UNAVAILABLE
+        assert get_error(device.send_request("GET", "/sync")) == DATABASE_UNAVAILABLE
 
 
 def test_no_request_fails_after_a_restart(device, stop_database):
     def get_statuses():
         with ThreadPoolExecutor(10) as executor:
-            responses = executor.map(lambda _: device.request("GET", "/sync"), range(40))
+            responses = executor.map(lambda _: device.send_request("GET", "/sync"), range(40))
         return {response.status_code for response in responses}
 
     assert get_statuses() == {200}
@@ -71,7 +74,7 @@ def test_no_request_fails_after_a_restart(device, stop_database):
 
 def test_request_in_flight_fails_with_503_and_writes_nothing(device, outage_url):
     with ThreadPoolExecutor(1) as executor, lock_account(outage_url, device.account_id):
-        push = executor.submit(device.try_push, records=[build_record()])
+        push = executor.submit(device.try_push_rows, records=[build_record()])
         run_sql(outage_url, "SELECT pg_terminate_backend($1)", wait_until_blocked(outage_url))
 
         assert get_error(push.result()) == DATABASE_UNAVAILABLE
@@ -82,7 +85,7 @@ def test_live_connection_reports_a_change_right_after_a_restart(device, stop_dat
     with device.watch_changes() as websocket:
         with stop_database():
             pass
-        device.push(records=[build_record()])
+        device.push_rows(records=[build_record()])
 
         assert receive_message(websocket) == {"type": "changed"}
 

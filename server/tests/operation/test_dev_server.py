@@ -19,22 +19,22 @@ def test_unreachable_database_gives_one_message():
 
 
 @pytest.mark.parametrize("signal_number", [signal.SIGINT, signal.SIGTERM])
-def test_temporary_database_is_dropped_on_exit(database_url, sql, signal_number):
+def test_temporary_database_is_dropped_on_exit(database_url, execute_sql, signal_number):
     # The application name identifies this server's connections among those of parallel runs.
     name = f"dev-{find_free_port()}"
     tagged_url = f"{database_url}{'&' if '?' in database_url else '?'}application_name={name}"
     arguments = ("dev", "--port", "0", "--temporary-database")
     with start_module(*arguments, DATABASE_URL=tagged_url) as process:
         with create_client(process.stdout.readline().split()[-1]) as client:
-            Device(client).push(records=[build_record()])
-        [(database_name,)] = sql(
+            Device(client).push_rows(records=[build_record()])
+        [(database_name,)] = execute_sql(
             "SELECT DISTINCT datname FROM pg_stat_activity WHERE application_name = $1", name
         )
 
         process.send_signal(signal_number)
 
         assert process.wait(timeout=60) == 0
-    assert sql("SELECT FROM pg_database WHERE datname = $1", database_name) == []
+    assert execute_sql("SELECT FROM pg_database WHERE datname = $1", database_name) == []
 
 
 @pytest.mark.parametrize(

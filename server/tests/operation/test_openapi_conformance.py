@@ -25,7 +25,7 @@ CHECKS = [
 
 @pytest.fixture
 def device(device):
-    device.push(records=[build_record()], visits=[build_visit()], photos=[build_photo()])
+    device.push_rows(records=[build_record()], visits=[build_visit()], photos=[build_photo()])
     return device
 
 

@@ -1,16 +1,19 @@
+import random
 from contextlib import suppress
 from io import BytesIO
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from app.errors import ApiError
-from app.photos.jpeg import sanitize_jpeg
+from app.photos.jpeg import encode_segment, sanitize_jpeg
 from tests.support.rows import build_image
 
 PRIVATE_TEXT = b"35.9688N"
+ICC_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+JFIF_HEADER_LENGTH = 20
 
 
 def build_exif(orientation=1):
@@ -20,38 +23,82 @@ def build_exif(orientation=1):
     return exif
 
 
-@pytest.mark.parametrize(
-    "options",
-    [{}, {"progressive": True}, {"icc_profile": b"profile"}, {"size": (2560, 8)}],
-    ids=["baseline", "progressive", "colour profile", "longest side"],
-)
-def test_jpeg_without_metadata_is_unchanged(options):
-    content = build_image(**options)
+def build_noise_image(**save_options):
+    """Return a JPEG whose scans, unlike those of one colour, hold every byte value."""
+    output = BytesIO()
+    image = Image.frombytes("RGB", (2048, 48), random.Random(0).randbytes(2048 * 48 * 3))
+    image.save(output, "JPEG", quality=80, optimize=True, icc_profile=ICC_PROFILE, **save_options)
+    return output.getvalue()
 
+
+def insert_after_jfif(content, *segments):
+    return b"".join([content[:JFIF_HEADER_LENGTH], *segments, content[JFIF_HEADER_LENGTH:]])
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(build_noise_image(), id="JFIF and ICC, as Android encodes"),
+        pytest.param(build_noise_image(progressive=True), id="progressive"),
+        pytest.param(build_image(icc_profile=b"\xff\xd9" * 40_000), id="two ICC segments"),
+        pytest.param(build_image(size=(2560, 8)), id="longest side"),
+    ],
+)
+def test_jpeg_without_metadata_is_unchanged(content):
     assert sanitize_jpeg(content) == content
 
 
-@pytest.mark.parametrize(
-    "options",
-    [{"exif": build_exif()}, {"xmp": PRIVATE_TEXT}, {"comment": PRIVATE_TEXT}],
-    ids=["EXIF", "XMP", "comment"],
-)
-def test_metadata_is_removed(options):
-    content = build_image(**options)
+def test_ios_layout_loses_only_its_exif_and_photoshop_segments():
+    content = build_noise_image(restart_marker_rows=1)
+    exif_segment = encode_segment(0xE1, build_exif().tobytes())
+    photoshop_segment = encode_segment(0xED, b"Photoshop 3.0\x008BIM\x04\x04\0\0\0\0\0\0")
 
-    assert PRIVATE_TEXT in content
-    assert PRIVATE_TEXT not in sanitize_jpeg(content)
+    assert sanitize_jpeg(insert_after_jfif(content, exif_segment, photoshop_segment)) == content
+
+
+def test_ultra_hdr_layout_loses_only_its_gain_map():
+    content = build_noise_image()
+    xmp_segment = encode_segment(0xE1, b"http://ns.adobe.com/xap/1.0/\0<x:xmpmeta/>")
+    index_segment = encode_segment(0xE2, b"MPF\0MM\0*\0\0\0\x08\0\0\0\0\0\0")
+    gain_map = build_image()
+
+    ultra_hdr = insert_after_jfif(content, xmp_segment, index_segment) + gain_map
+
+    assert sanitize_jpeg(ultra_hdr) == content
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(build_image(exif=build_exif()), id="EXIF"),
+        pytest.param(build_image(xmp=PRIVATE_TEXT), id="XMP"),
+        pytest.param(build_image(comment=PRIVATE_TEXT), id="comment"),
+        pytest.param(build_image() + PRIVATE_TEXT, id="trailer"),
+        pytest.param(
+            insert_after_jfif(build_image(), b"\xff\xff", encode_segment(0xFE, PRIVATE_TEXT)),
+            id="comment after fill bytes",
+        ),
+        pytest.param(
+            insert_after_jfif(
+                build_image(), encode_segment(0xE1, build_exif().tobytes() + build_image())
+            ),
+            id="EXIF with a thumbnail",
+        ),
+    ],
+)
+def test_metadata_is_removed(content):
+    assert sanitize_jpeg(content) == build_image()
 
 
 def test_uploaded_photo_is_served_without_metadata(device):
     photo = device.add_photo_row()
 
-    device.upload(photo, build_image(exif=build_exif()))
+    device.upload_photo(photo, build_image(exif=build_exif()))
 
-    assert not Image.open(BytesIO(device.download(photo).content)).getexif()
+    assert device.download_photo(photo).content == build_image()
 
 
-def test_orientation_is_the_only_exif_tag_that_survives():
+def test_orientation_is_the_only_exif_tag_that_is_kept():
     content = build_image(exif=build_exif(orientation=6))
 
     exif = Image.open(BytesIO(sanitize_jpeg(content))).getexif()
@@ -59,13 +106,10 @@ def test_orientation_is_the_only_exif_tag_that_survives():
     assert dict(exif) == {ExifTags.Base.Orientation: 6}
 
 
-def test_quality_and_colour_profile_survive_metadata_removal():
-    content = build_image(quality=93, icc_profile=b"profile", exif=build_exif())
+def test_sanitized_jpeg_is_unchanged_by_a_second_upload():
+    content = sanitize_jpeg(build_noise_image(exif=build_exif(orientation=6)))
 
-    image = Image.open(BytesIO(sanitize_jpeg(content)))
-
-    assert image.quantization == Image.open(BytesIO(content)).quantization
-    assert image.info["icc_profile"] == b"profile"
+    assert sanitize_jpeg(content) == content
 
 
 @pytest.mark.parametrize(

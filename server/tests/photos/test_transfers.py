@@ -22,90 +22,90 @@ def raise_disk_full(*_arguments):
 def test_uploaded_file_reaches_the_other_device(device, second_device):
     photo = device.add_photo_row()
 
-    assert device.upload(photo, JPEG).status_code == 204
+    assert device.upload_photo(photo, JPEG).status_code == 204
 
-    response = second_device.download(photo)
+    response = second_device.download_photo(photo)
     assert (response.headers["Content-Type"], response.content) == ("image/jpeg", JPEG)
 
 
 def test_upload_makes_the_row_change_again(device):
     photo = device.add_photo_row()
-    cursor = device.pull()["cursor"]
+    cursor = device.pull_page()["cursor"]
 
-    device.upload(photo, JPEG)
+    device.upload_photo(photo, JPEG)
 
-    assert device.pull(cursor)["photos"] == [photo]
+    assert device.pull_page(cursor)["photos"] == [photo]
 
 
 def test_repeated_upload_keeps_the_first_file(device):
     photo = device.add_photo()
 
-    assert device.upload(photo, build_image(color="blue")).status_code == 204
+    assert device.upload_photo(photo, build_image(color="blue")).status_code == 204
 
-    assert device.download(photo).content == JPEG
+    assert device.download_photo(photo).content == JPEG
 
 
 def test_file_is_stored_under_its_id_whatever_its_name(device, list_files):
     photo = device.add_photo_row()
 
-    device.upload(photo, JPEG, filename="../御朱印.html")
+    device.upload_photo(photo, JPEG, filename="../御朱印.html")
 
     assert list_files(device) == [f"{photo['id']}.jpg"]
 
 
 def test_download_before_the_upload_is_photo_file_missing(device):
-    assert get_error(device.download(device.add_photo_row())) == (404, "photoFileMissing")
+    assert get_error(device.download_photo(device.add_photo_row())) == (404, "photoFileMissing")
 
 
 def test_transfers_without_a_row_are_photo_not_found(device):
     photo = build_photo()
 
-    assert get_error(device.upload(photo, JPEG)) == (404, "photoNotFound")
-    assert get_error(device.download(photo)) == (404, "photoNotFound")
+    assert get_error(device.upload_photo(photo, JPEG)) == (404, "photoNotFound")
+    assert get_error(device.download_photo(photo)) == (404, "photoNotFound")
 
 
 def test_transfers_of_another_accounts_id_are_photo_not_found(device, other_account):
     photo = device.add_photo()
 
-    assert get_error(other_account.upload(photo, JPEG)) == (404, "photoNotFound")
-    assert get_error(other_account.download(photo)) == (404, "photoNotFound")
+    assert get_error(other_account.upload_photo(photo, JPEG)) == (404, "photoNotFound")
+    assert get_error(other_account.download_photo(photo)) == (404, "photoNotFound")
 
 
 def test_same_id_in_another_account_has_its_own_file(device, other_account):
     photo = device.add_photo()
 
-    other_account.push(photos=[photo])
+    other_account.push_rows(photos=[photo])
 
-    assert get_error(other_account.download(photo)) == (404, "photoFileMissing")
+    assert get_error(other_account.download_photo(photo)) == (404, "photoFileMissing")
 
 
 def test_another_accounts_tombstone_keeps_the_file(device, other_account):
     photo = device.add_photo()
 
-    other_account.push(photos=[{**photo, "deleted": True}])
+    other_account.push_rows(photos=[{**photo, "deleted": True}])
 
-    assert device.download(photo).content == JPEG
+    assert device.download_photo(photo).content == JPEG
 
 
 def test_tombstone_deletes_the_file(device, list_files):
     photo = device.add_photo()
 
-    device.push(photos=[{**photo, "updatedAt": LATER, "deleted": True}])
+    device.push_rows(photos=[{**photo, "updatedAt": LATER, "deleted": True}])
 
     assert list_files(device) == []
-    assert get_error(device.download(photo)) == (404, "photoNotFound")
+    assert get_error(device.download_photo(photo)) == (404, "photoNotFound")
 
 
 def test_tombstone_during_the_upload_leaves_no_file(device, list_files, monkeypatch):
     photo = device.add_photo_row()
 
     def push_tombstone(content):
-        device.push(photos=[{**photo, "deleted": True}])
+        device.push_rows(photos=[{**photo, "deleted": True}])
         return content
 
     monkeypatch.setattr(transfers, "sanitize_jpeg", push_tombstone)
 
-    assert get_error(device.upload(photo, JPEG)) == (404, "photoNotFound")
+    assert get_error(device.upload_photo(photo, JPEG)) == (404, "photoNotFound")
     assert list_files(device) == []
 
 
@@ -114,17 +114,42 @@ def test_account_deletion_during_the_upload_leaves_no_file(device, list_files, d
 
     with (
         ThreadPoolExecutor(1) as executor,
-        lock_account(database_url, device.account_id) as execute,
+        lock_account(database_url, device.account_id) as execute_in_transaction,
     ):
-        upload = executor.submit(device.upload, photo, JPEG)
+        upload = executor.submit(device.upload_photo, photo, JPEG)
         wait_until_blocked(database_url)
-        execute(f"DELETE FROM accounts WHERE id = '{device.account_id}'; COMMIT")
+        execute_in_transaction(f"DELETE FROM accounts WHERE id = '{device.account_id}'; COMMIT")
 
     assert get_error(upload.result()) == (404, "photoNotFound")
     assert list_files(device) == []
 
 
-def test_interrupted_upload_stores_nothing_and_can_be_repeated(device, list_files):
+def test_account_deletion_during_the_file_write_is_photo_not_found(device, monkeypatch):
+    photo = device.add_photo_row()
+    monkeypatch.setattr(os, "fsync", lambda _descriptor: device.send_request("DELETE", "/account"))
+
+    assert get_error(device.upload_photo(photo, JPEG)) == (404, "photoNotFound")
+
+
+def test_account_deletion_continues_past_a_concurrently_removed_file(
+    device, list_files, monkeypatch
+):
+    device.add_photo()
+    device.add_photo()
+    unlink = os.unlink
+
+    def unlink_twice(path, **options):
+        unlink(path, **options)
+        unlink(path, **options)
+
+    monkeypatch.setattr(os, "unlink", unlink_twice)
+
+    device.send_request("DELETE", "/account")
+
+    assert list_files(device) == []
+
+
+def test_interrupted_upload_stores_nothing(device, list_files):
     photo = device.add_photo_row()
     request = device.client.build_request("PUT", "/", files={"file": ("seal.jpg", JPEG)})
     body = request.read()
@@ -140,28 +165,38 @@ def test_interrupted_upload_stores_nothing_and_can_be_repeated(device, list_file
         connection.recv(1024)
 
     assert list_files(device) == []
-    assert device.upload(photo, JPEG).status_code == 204
 
 
 def test_full_disk_is_storage_full_and_leaves_no_file(device, list_files, monkeypatch):
     photo = device.add_photo_row()
     monkeypatch.setattr(os, "fsync", raise_disk_full)
 
-    assert get_error(device.upload(photo, JPEG)) == (507, "storageFull")
+    assert get_error(device.upload_photo(photo, JPEG)) == (507, "storageFull")
     assert list_files(device) == []
+
+
+def test_upload_succeeds_after_a_failed_write(device, monkeypatch):
+    photo = device.add_photo_row()
+    with monkeypatch.context() as patch:
+        patch.setattr(os, "fsync", raise_disk_full)
+        device.upload_photo(photo, JPEG)
+
+    device.upload_photo(photo, JPEG)
+
+    assert device.download_photo(photo).content == JPEG
 
 
 def test_full_temporary_directory_is_storage_full(device, monkeypatch):
     photo = device.add_photo_row()
     monkeypatch.setattr(tempfile.SpooledTemporaryFile, "rollover", raise_disk_full)
 
-    response = device.upload(photo, JPEG.ljust(2 * 1024 * 1024, b"\0"))
+    response = device.upload_photo(photo, JPEG.ljust(2 * 1024 * 1024, b"\0"))
 
     assert get_error(response) == (507, "storageFull")
 
 
 def test_file_at_the_size_limit_is_accepted(device):
-    response = device.upload(device.add_photo_row(), JPEG.ljust(MAX_PHOTO_BYTES, b"\0"))
+    response = device.upload_photo(device.add_photo_row(), JPEG.ljust(MAX_PHOTO_BYTES, b"\0"))
 
     assert response.status_code == 204
 
@@ -170,11 +205,11 @@ def test_file_at_the_size_limit_is_accepted(device):
 def test_file_over_the_size_limit_is_refused(device, excess_bytes):
     content = JPEG.ljust(MAX_PHOTO_BYTES + excess_bytes, b"\0")
 
-    assert get_error(device.upload(device.add_photo_row(), content)) == (413, "bodyTooLarge")
+    assert get_error(device.upload_photo(device.add_photo_row(), content)) == (413, "bodyTooLarge")
 
 
 def test_png_is_refused(device, list_files):
-    response = device.upload(device.add_photo_row(), build_image("PNG"))
+    response = device.upload_photo(device.add_photo_row(), build_image("PNG"))
 
     assert get_error(response) == (415, "invalidPhoto")
     assert list_files(device) == []

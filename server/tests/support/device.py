@@ -45,45 +45,45 @@ class Device:
         self.token = session["sessionToken"]
         self.account_id = session["accountId"]
 
-    def request(self, method, path, headers=None, **options):
+    def send_request(self, method, path, headers=None, **options):
         headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
         return self.client.request(method, path, headers=headers, **options)
 
     def push_text(self, body):
         headers = {"Content-Type": "application/json"}
-        return self.request("PUT", "/sync", content=body, headers=headers)
+        return self.send_request("PUT", "/sync", content=body, headers=headers)
 
-    def try_push(self, **rows):
+    def try_push_rows(self, **rows):
         # json.dumps escapes a lone surrogate, as JSON.stringify does.
         return self.push_text(json.dumps({"records": [], "visits": [], **rows}))
 
-    def push(self, **rows):
-        response = self.try_push(**rows)
+    def push_rows(self, **rows):
+        response = self.try_push_rows(**rows)
         assert response.status_code == 204, response.text
 
-    def pull(self, since=None):
+    def pull_page(self, since=None):
         parameters = {"since": since} if since else {}
-        return self.request("GET", "/sync", params=parameters).raise_for_status().json()
+        return self.send_request("GET", "/sync", params=parameters).raise_for_status().json()
 
     def pull_rows(self, since=None):
-        page = self.pull(since)
+        page = self.pull_page(since)
         return [row for table in TABLES for row in page[table]]
 
-    def upload(self, photo, content, filename="seal.jpg"):
+    def upload_photo(self, photo, content, filename="seal.jpg"):
         files = {"file": (filename, content, "image/jpeg")}
-        return self.request("PUT", f"/photos/{photo['id']}", files=files)
+        return self.send_request("PUT", f"/photos/{photo['id']}", files=files)
 
-    def download(self, photo):
-        return self.request("GET", f"/photos/{photo['id']}")
+    def download_photo(self, photo):
+        return self.send_request("GET", f"/photos/{photo['id']}")
 
     def add_photo_row(self):
         photo = build_photo()
-        self.push(photos=[photo])
+        self.push_rows(photos=[photo])
         return photo
 
     def add_photo(self):
         photo = self.add_photo_row()
-        self.upload(photo, build_image()).raise_for_status()
+        self.upload_photo(photo, build_image()).raise_for_status()
         return photo
 
     @contextmanager

@@ -18,7 +18,7 @@ def assert_no_message(websocket):
 
 def test_push_notifies_the_other_device(device, second_device):
     with second_device.watch_changes() as websocket:
-        device.push(records=[build_record()])
+        device.push_rows(records=[build_record()])
 
         assert receive_message(websocket) == CHANGED
 
@@ -28,7 +28,7 @@ def test_push_notifies_a_device_on_another_worker(device, settings):
         serve_app(create_dev_app(settings)) as other_worker,
         Device(other_worker, device.subject).watch_changes() as websocket,
     ):
-        device.push(records=[build_record()])
+        device.push_rows(records=[build_record()])
 
         assert receive_message(websocket) == CHANGED
 
@@ -36,22 +36,22 @@ def test_push_notifies_a_device_on_another_worker(device, settings):
 def test_photo_upload_notifies_the_other_device(device, second_device):
     photo = device.add_photo_row()
     with second_device.watch_changes() as websocket:
-        device.upload(photo, build_image())
+        device.upload_photo(photo, build_image())
 
         assert receive_message(websocket) == CHANGED
 
 
 def test_push_does_not_notify_another_account(device, other_account):
     with other_account.watch_changes() as websocket:
-        device.push(records=[build_record()])
+        device.push_rows(records=[build_record()])
 
         assert_no_message(websocket)
 
 
 def test_repeated_push_does_not_notify(device):
-    device.push(records=[build_record()])
+    device.push_rows(records=[build_record()])
     with device.watch_changes() as websocket:
-        device.push(records=[build_record()])
+        device.push_rows(records=[build_record()])
 
         assert_no_message(websocket)
 
@@ -79,21 +79,21 @@ def test_oversized_message_closes_with_1009(client):
 
 def test_sign_out_closes_that_device_with_4401(device):
     with device.watch_changes() as websocket:
-        device.request("DELETE", "/sessions/current")
+        device.send_request("DELETE", "/sessions/current")
 
         assert wait_for_close_code(websocket) == 4401
 
 
 def test_sign_out_leaves_the_other_device_connected(device, second_device):
     with second_device.watch_changes() as websocket:
-        device.request("DELETE", "/sessions/current")
+        device.send_request("DELETE", "/sessions/current")
 
         assert_no_message(websocket)
 
 
 def test_account_deletion_closes_the_other_device_with_4401(device, second_device):
     with second_device.watch_changes() as websocket:
-        device.request("DELETE", "/account")
+        device.send_request("DELETE", "/account")
 
         assert wait_for_close_code(websocket) == 4401
 
@@ -104,6 +104,6 @@ def test_idle_connections_hold_no_pooled_connection(settings):
         device = Device(client)
         websockets = [stack.enter_context(device.watch_changes()) for _ in range(50)]
 
-        device.push(records=[build_record()])
+        device.push_rows(records=[build_record()])
 
         assert [receive_message(websocket) for websocket in websockets] == [CHANGED] * 50

@@ -8,47 +8,47 @@ from tests.support.rows import LATER, build_photo, build_record, build_visit
 
 
 def pull_pages(device, since=None):
-    pages = [device.pull(since)]
+    pages = [device.pull_page(since)]
     while pages[-1]["hasMore"]:
-        pages.append(device.pull(pages[-1]["cursor"]))
+        pages.append(device.pull_page(pages[-1]["cursor"]))
     return pages
 
 
 def test_new_account_has_an_empty_page_with_a_cursor(device):
-    page = device.pull()
+    page = device.pull_page()
 
     assert [page[table] for table in TABLES] == [[], [], []]
     assert page["hasMore"] is False
-    assert device.pull(page["cursor"]) == page
+    assert device.pull_page(page["cursor"]) == page
 
 
 def test_pull_returns_only_rows_changed_after_the_cursor(device):
-    device.push(visits=[build_visit()])
-    cursor = device.pull()["cursor"]
+    device.push_rows(visits=[build_visit()])
+    cursor = device.pull_page()["cursor"]
     new_visit = build_visit()
-    device.push(visits=[new_visit])
+    device.push_rows(visits=[new_visit])
 
     assert device.pull_rows(cursor) == [new_visit]
 
 
 def test_late_upload_of_an_earlier_edit_is_pulled(device, second_device):
-    second_device.push(visits=[build_visit(updatedAt=LATER)])
-    cursor = second_device.pull()["cursor"]
+    second_device.push_rows(visits=[build_visit(updatedAt=LATER)])
+    cursor = second_device.pull_page()["cursor"]
     offline_edit = build_visit(updatedAt="2020-01-01T00:00:00.000Z")
 
-    device.push(visits=[offline_edit])
+    device.push_rows(visits=[offline_edit])
 
     assert second_device.pull_rows(cursor) == [offline_edit]
 
 
-def test_rows_are_pulled_after_the_database_clock_moved_back(device, sql):
-    sql(
+def test_rows_are_pulled_after_the_database_clock_moved_back(device, execute_sql):
+    execute_sql(
         "UPDATE accounts SET last_changed_at = now() + interval '1 hour' WHERE id = $1",
         device.account_id,
     )
-    cursor = device.pull()["cursor"]
+    cursor = device.pull_page()["cursor"]
 
-    device.push(records=[build_record()])
+    device.push_rows(records=[build_record()])
 
     assert device.pull_rows(cursor) == [build_record()]
 
@@ -64,7 +64,7 @@ def test_one_page_limit_covers_all_tables(device, monkeypatch):
         for index in range(3)
     ]
     for batch in batches:
-        device.push(**batch)
+        device.push_rows(**batch)
 
     pages = pull_pages(device)
 
@@ -78,7 +78,7 @@ def test_one_page_limit_covers_all_tables(device, monkeypatch):
 def test_large_backup_arrives_in_full_pages(device):
     visits = [build_visit() for _ in range(4_000)]
     for start in range(0, len(visits), 500):
-        device.push(visits=visits[start : start + 500])
+        device.push_rows(visits=visits[start : start + 500])
 
     pages = pull_pages(device)
 
@@ -95,8 +95,8 @@ def test_concurrent_writers_never_make_a_paging_reader_miss_a_row(device, monkey
             shared_visit["updatedAt"] = f"2027-01-01T10:00:00.{version:03}Z"
             record = build_record(shrineId=f"shrine-{writer_index}-{version}")
             visit, photo = build_visit(), build_photo()
-            device.push(records=[record], photos=[photo])
-            device.push(visits=[visit, shared_visit])
+            device.push_rows(records=[record], photos=[photo])
+            device.push_rows(visits=[visit, shared_visit])
             expected_rows += [record, visit, photo]
         return [*expected_rows, shared_visit]
 
@@ -120,13 +120,13 @@ def test_concurrent_writers_never_make_a_paging_reader_miss_a_row(device, monkey
     [("0001-01-01T00:00:00+14:00", 1), ("9999-12-31T23:59:59-14:00", 0)],
 )
 def test_since_may_be_any_instant(device, since, expected_count):
-    device.push(records=[build_record()])
+    device.push_rows(records=[build_record()])
 
     assert len(device.pull_rows(since)) == expected_count
 
 
 @pytest.mark.parametrize("since", ["yesterday", "2027-01-01T00:00:00", "\0"])
 def test_malformed_since_is_refused(device, since):
-    response = device.request("GET", "/sync", params={"since": since})
+    response = device.send_request("GET", "/sync", params={"since": since})
 
     assert get_error(response) == (422, "invalidRequest")

@@ -17,17 +17,17 @@ RECORDS = st.builds(
 
 
 def test_account_never_reads_another_accounts_rows(device, other_account):
-    device.push(records=[build_record()], visits=[build_visit()], photos=[build_photo()])
-    other_account.push(records=[build_record(shrineId="katori")])
+    device.push_rows(records=[build_record()], visits=[build_visit()], photos=[build_photo()])
+    other_account.push_rows(records=[build_record(shrineId="katori")])
 
     assert other_account.pull_rows() == [build_record(shrineId="katori")]
 
 
 def test_same_keys_in_another_account_overwrite_nothing(device, other_account):
     record, visit, photo = build_record(), build_visit(), build_photo()
-    device.push(records=[record], visits=[visit], photos=[photo])
+    device.push_rows(records=[record], visits=[visit], photos=[photo])
 
-    other_account.push(
+    other_account.push_rows(
         records=[build_record(wanted=True, updatedAt=LATER)],
         visits=[{**visit, "note": "別の人", "updatedAt": LATER}],
         photos=[{**photo, "deleted": True}],
@@ -36,19 +36,19 @@ def test_same_keys_in_another_account_overwrite_nothing(device, other_account):
     assert device.pull_rows() == [record, visit, photo]
 
 
-def test_concurrent_writes_of_every_kind_all_succeed_and_are_counted(client, device, sql):
+def test_concurrent_writes_of_every_kind_all_succeed_and_are_counted(client, device, execute_sql):
     def write_rows(_index):
         writer = Device(client, device.subject)
         for _ in range(10):
-            writer.push(visits=[build_visit()])
-            writer.push(records=[build_record()], visits=[build_visit()])
+            writer.push_rows(visits=[build_visit()])
+            writer.push_rows(records=[build_record()], visits=[build_visit()])
             writer.add_photo()
 
     with ThreadPoolExecutor(8) as executor:
         list(executor.map(write_rows, range(8)))
 
     assert len(device.pull_rows()) == 1 + 160 + 80
-    assert sql(
+    assert execute_sql(
         "SELECT record_count, visit_count, photo_count, live_photo_count"
         " FROM accounts WHERE id = $1",
         device.account_id,
@@ -58,7 +58,7 @@ def test_concurrent_writes_of_every_kind_all_succeed_and_are_counted(client, dev
 def test_tombstone_loses_its_date_and_note(device):
     visit = build_visit(note="消したメモ", deleted=True)
 
-    device.push(visits=[visit])
+    device.push_rows(visits=[visit])
 
     del visit["date"], visit["note"]
     assert device.pull_rows() == [{**visit, "precision": "unknown"}]
@@ -66,10 +66,10 @@ def test_tombstone_loses_its_date_and_note(device):
 
 def test_winner_is_pulled_again_after_a_push_that_lost(device):
     record, visit, photo = build_record(), build_visit(), build_photo(deleted=True)
-    device.push(records=[record], visits=[visit], photos=[photo])
-    cursor = device.pull()["cursor"]
+    device.push_rows(records=[record], visits=[visit], photos=[photo])
+    cursor = device.pull_page()["cursor"]
 
-    device.push(
+    device.push_rows(
         records=[{**record, "visited": False}],
         visits=[{**visit, "note": "同じ時刻の別の編集"}],
         photos=[{**photo, "deleted": False, "updatedAt": LATER}],
@@ -80,27 +80,35 @@ def test_winner_is_pulled_again_after_a_push_that_lost(device):
 
 def test_repeated_push_does_not_move_the_cursor(device):
     batch = {"records": [build_record()], "visits": [build_visit()], "photos": [build_photo()]}
-    device.push(**batch)
-    page = device.pull()
+    device.push_rows(**batch)
+    page = device.pull_page()
 
-    device.push(**batch)
+    device.push_rows(**batch)
 
-    assert device.pull() == page
+    assert device.pull_page() == page
 
 
 def test_empty_push_does_not_move_the_cursor(device):
-    page = device.pull()
+    page = device.pull_page()
 
-    device.push()
+    device.push_rows()
 
-    assert device.pull() == page
+    assert device.pull_page() == page
 
 
 def test_one_invalid_row_refuses_the_whole_batch(device):
-    response = device.try_push(records=[build_record()], visits=[build_visit(date="2019-02-30")])
+    response = device.try_push_rows(
+        records=[build_record()], visits=[build_visit(date="2019-02-30")]
+    )
 
     assert get_error(response) == (422, "invalidRequest")
     assert device.pull_rows() == []
+
+
+def test_timestamp_before_the_year_600_is_refused(device):
+    response = device.try_push_rows(visits=[build_visit(createdAt="0599-12-31T23:59:59.999Z")])
+
+    assert get_error(response) == (422, "invalidRequest")
 
 
 @settings(max_examples=30, derandomize=True, deadline=None, database=None)
@@ -109,9 +117,9 @@ def test_record_merge_is_independent_of_push_order(client, records, data):
     first_account, second_account = Device(client), Device(client)
 
     for record in records:
-        first_account.push(records=[record])
+        first_account.push_rows(records=[record])
     for record in data.draw(st.permutations(records)):
-        second_account.push(records=[record])
+        second_account.push_rows(records=[record])
 
     assert first_account.pull_rows() == second_account.pull_rows()
 
@@ -121,6 +129,6 @@ def test_record_merge_is_independent_of_push_order(client, records, data):
 def test_any_storable_note_returns_unchanged(client, note):
     device = Device(client)
 
-    device.push(visits=[build_visit(note=note)])
+    device.push_rows(visits=[build_visit(note=note)])
 
-    assert device.pull()["visits"][0]["note"] == note
+    assert device.pull_page()["visits"][0]["note"] == note

@@ -21,24 +21,24 @@ def get_name(vector):
 
 
 @pytest.mark.parametrize(("table", "vector"), MERGES)
-def test_merge(device, table, vector):
-    device.push(**{table: [vector["stored"]]})
+def test_merge_gives_the_expected_row(device, table, vector):
+    device.push_rows(**{table: [vector["stored"]]})
 
-    device.push(**{table: [vector["incoming"]]})
+    device.push_rows(**{table: [vector["incoming"]]})
 
-    assert device.pull()[table] == [vector["expected"]]
+    assert device.pull_page()[table] == [vector["expected"]]
 
 
 @pytest.mark.parametrize("vector", VECTORS["validRows"], ids=get_name)
 def test_valid_row_is_stored_unchanged(device, vector):
-    device.push(**{vector["table"]: [vector["row"]]})
+    device.push_rows(**{vector["table"]: [vector["row"]]})
 
-    [pulled_row] = device.pull()[vector["table"]]
+    [pulled_row] = device.pull_page()[vector["table"]]
     assert {field: pulled_row[field] for field in vector["row"]} == vector["row"]
 
 
 @pytest.mark.parametrize("vector", VECTORS["invalidRows"], ids=get_name)
 def test_invalid_row_is_refused(device, vector):
-    response = device.try_push(**{vector["table"]: [vector["row"]]})
+    response = device.try_push_rows(**{vector["table"]: [vector["row"]]})
 
     assert get_error(response) == (422, "invalidRequest")
