@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { EMPTY_NOTEBOOK, getLiveRows, putRows } from '@/lib/notebook';
 import { getToday } from '@/lib/visit-date';
 import { createLargeNotebook, createSampleRecord, createSampleVisit } from '../../dev/sample-notebooks';
-import { renderApp } from '../support/render-app';
+import { getPlatformRole, renderApp } from '../support/render-app';
 
 const shrineId = 'hitachi-kashima';
 const visit = createSampleVisit({ shrineId, date: '2024-11-03', note: '要石まで歩いた。' });
@@ -48,7 +48,7 @@ describe('the typed date', () => {
 
     await fireEvent.changeText(getDateInput(), '令和五年十月吉日');
 
-    expect(screen.getByRole('tab', { name: '年月' })).toBeSelected();
+    expect(screen.getByRole(getPlatformRole('tab'), { name: '年月' })).toBeSelected();
   });
 
   test('is not written back to the input, which would interrupt IME composition', async () => {

@@ -1,5 +1,5 @@
 import { PIN_IMAGES } from '@assets/map/pin-images.generated';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import React from 'react';
 import { Platform } from 'react-native';
@@ -49,8 +49,8 @@ async function renderMap(overrides: Partial<TileMapProps> = {}) {
   return { props, update };
 }
 
-const getMap = () => screen.getByTestId('map');
-const getMarker = () => screen.getByTestId('marker');
+const getMap = () => screen.getByTestId('map', { includeHiddenElements: true });
+const getMarker = () => screen.getByTestId('marker', { includeHiddenElements: true });
 
 function getMarkerImages() {
   const [child] = getMarker().children;
@@ -170,4 +170,10 @@ test('a ready map that never loads is an error only on Android', async () => {
   await act(() => jest.advanceTimersByTime(TILE_TIMEOUT_MS));
 
   expect(props.onTilesError).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+});
+
+test('the map is hidden from screen readers', async () => {
+  await renderMap();
+
+  expect(isHiddenFromAccessibility(getMap())).toBe(true);
 });

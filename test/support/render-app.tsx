@@ -1,5 +1,6 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { AppProviders } from '@/components/shell/app-providers';
 import type { Notebook } from '@/lib/notebook';
 import { createNotebookStore } from '@/store/notebook-store';
@@ -7,6 +8,9 @@ import { FakeDialogHost } from '../../dev/fakes/dialogs';
 import { createTestServices, type TestServices } from './test-services';
 
 type Options = { notebook?: Notebook; services?: TestServices };
+
+/** Returns the role that `Touchable` renders for `role`. */
+export const getPlatformRole = (role: string) => (role === 'tab' && Platform.OS === 'ios' ? 'button' : role);
 
 /** Renders the real route tree at `initialUrl`, with fake services and fake timers. */
 export async function renderApp(initialUrl = '/', { notebook, services = createTestServices(notebook) }: Options = {}) {
@@ -25,7 +29,8 @@ export async function renderApp(initialUrl = '/', { notebook, services = createT
     user,
     /** Returns what a restart would load. */
     getStoredNotebook: () => createNotebookStore(services.storage).getState().notebook,
-    press: async (role: string, name: string | RegExp) => user.press(await screen.findByRole(role, { name })),
+    press: async (role: string, name: string | RegExp) =>
+      user.press(await screen.findByRole(getPlatformRole(role), { name })),
     answerDialog: async (name: string) =>
       user.press(within(await screen.findByTestId('dialog')).getByRole('button', { name })),
   };

@@ -21,7 +21,7 @@ export function OptionChip({ title, icon, isChecked, ...props }: Props): ReactEl
     <Touchable role={isChecked === undefined ? 'button' : 'checkbox'} aria-checked={isChecked} {...props}>
       <XStack items="center" gap={5} px={12} py={7} rounded="$pill" bg={isChecked ? '$accent' : '$screenBackground'}>
         <Icon icon={icon} color={color} size={15} />
-        <BodyText size="footnote" fontWeight="600" color={`$${color}`}>
+        <BodyText size="footnote" bold color={`$${color}`}>
           {title}
         </BodyText>
       </XStack>

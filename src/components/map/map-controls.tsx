@@ -66,7 +66,7 @@ export function CameraButtons({ isLocating, hasPosition, onLocate, onFit }: Came
       {onFit && <RoundButton label="全体を表示" icon={Maximize} onPress={onFit} />}
       {isLocating ? (
         <FloatingSurface width={CONTROL_SIZE} height={CONTROL_SIZE} justify="center">
-          <ActivityIndicator aria-label="現在地を取得しています" color={spinnerColor} />
+          <ActivityIndicator accessible accessibilityLabel="現在地を取得しています" color={spinnerColor} />
         </FloatingSurface>
       ) : (
         <RoundButton label="現在地を表示" icon={hasPosition ? LocateFixed : Locate} onPress={onLocate} />

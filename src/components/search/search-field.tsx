@@ -1,12 +1,11 @@
 import debounce from 'lodash-es/debounce';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SearchPill } from '@/components/ui/search-pill';
+import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
-import { usePalette } from '@/hooks/use-palette';
-import { FONT_SIZES, TOUCH_TARGET_SIZE } from '@/tamagui.config';
 
 export const SEARCH_DEBOUNCE_MS = 150;
 
@@ -23,7 +22,6 @@ type Props = {
 
 /** The input is uncontrolled, because writing its value back would interrupt IME composition. */
 export function SearchField({ placeholder, onQueryChange, label, defaultQuery = '', autoFocus }: Props): ReactElement {
-  const palette = usePalette();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [hasText, setHasText] = useState(defaultQuery !== '');
   const [scheduleCall] = useState(() => debounce((callback: () => void) => callback(), SEARCH_DEBOUNCE_MS));
@@ -44,21 +42,18 @@ export function SearchField({ placeholder, onQueryChange, label, defaultQuery = 
 
   return (
     <SearchPill>
-      <TextInput
+      <TextField
         ref={inputRef}
         role="searchbox"
         aria-label={label ?? placeholder}
         placeholder={placeholder}
-        placeholderTextColor={palette.textSecondary}
-        selectionColor={Platform.OS === 'ios' ? palette.accent : undefined}
-        cursorColor={palette.accent}
         defaultValue={defaultQuery}
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={handleTextChange}
         onSubmitEditing={() => scheduleCall.flush()}
-        style={[styles.input, { color: palette.textPrimary }]}
+        style={{ flex: 1, minWidth: 0 }}
       />
       {hasText && (
         <Touchable label="入力を消去" style={{ alignItems: 'center' }} onPress={clearText}>
@@ -68,15 +63,3 @@ export function SearchField({ placeholder, onQueryChange, label, defaultQuery = 
     </SearchPill>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET_SIZE,
-    padding: 0,
-    fontSize: FONT_SIZES.body,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-});

@@ -9,6 +9,9 @@ import { useScreenTracking } from '@/hooks/use-screen-tracking';
 import { FONT_SIZES } from '@/tamagui.config';
 import { UnreadableDataScreen } from './unreadable-data-screen';
 
+// The full-screen back gesture of iOS would take a rightward pan from the map.
+const MAP_SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
   const baseTheme = useColorSchemeName() === 'dark' ? DarkTheme : DefaultTheme;
@@ -54,8 +57,8 @@ function ScreenStack(): ReactElement {
     >
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       <Stack.Screen name="search" options={{ headerShown: false, animation: 'fade' }} />
-      <Stack.Screen name="map" options={{ headerShown: false }} />
-      <Stack.Screen name="regions/[regionId]" options={{ headerShown: false }} />
+      <Stack.Screen name="map" options={MAP_SCREEN_OPTIONS} />
+      <Stack.Screen name="regions/[regionId]" options={MAP_SCREEN_OPTIONS} />
       <Stack.Screen name="visit" options={{ headerShown: false, presentation: 'modal' }} />
       <Stack.Screen name="photos" options={{ headerShown: false, animation: 'fade' }} />
       <Stack.Screen name="inner-shrines/index" options={{ title: '奥宮・奥の院' }} />

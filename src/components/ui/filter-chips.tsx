@@ -20,7 +20,8 @@ export function FilterChips<Value>({ choices, value, onChange, chipColor = 'surf
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="絞り込み"
+      accessibilityLabel="絞り込み"
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ gap: 6, paddingHorizontal: SCREEN_PADDING }}

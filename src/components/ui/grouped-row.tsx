@@ -27,7 +27,7 @@ export function GroupedRow(props: Props): ReactElement {
     <XStack items="center" gap={12} minH={54} px="$cardPadding" py={10}>
       {icon && <Icon icon={icon} color={color} />}
       <YStack flex={1}>
-        <BodyText fontWeight="600" color={`$${color}`}>
+        <BodyText bold color={`$${color}`}>
           {title}
         </BodyText>
         {description !== undefined && (

@@ -10,7 +10,9 @@ export function SwitchRow({ title, icon, ...switchProps }: Props): ReactElement 
   const palette = usePalette();
   const toggle = (
     <Switch
-      aria-label={title}
+      // Switch does not convert `aria-label` to its native prop.
+      accessibilityLabel={title}
+      style={{ alignSelf: 'center' }}
       hitSlop={10}
       trackColor={{ false: palette.unmarked, true: palette.visited }}
       thumbColor={palette.switchThumb}

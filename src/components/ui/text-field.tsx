@@ -1,23 +1,25 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, TextInput, type TextInputProps } from 'react-native';
+import { useEffect, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { AccessibilityInfo, Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { FONT_SIZES, TOUCH_TARGET_SIZE } from '@/tamagui.config';
 import { Icon } from './icon';
 import { BodyText } from './text';
 
+type Props = Omit<TextInputProps, 'value' | 'maxLength'> & { ref?: Ref<ComponentRef<typeof TextInput>> };
+
 /** Pass a constant `defaultValue`, never `value` or `maxLength`: both interrupt IME composition on iOS. */
-export function TextField({ style, ...props }: Omit<TextInputProps, 'value' | 'maxLength'>): ReactElement {
+export function TextField({ style, ...props }: Props): ReactElement {
   const { textPrimary, textSecondary, accent } = usePalette();
   return (
     <TextInput
       placeholderTextColor={textSecondary}
-      selectionColor={accent}
-      style={[
-        { minHeight: TOUCH_TARGET_SIZE, padding: 0, fontSize: FONT_SIZES.body, color: textPrimary, outlineWidth: 0 },
-        style,
-      ]}
+      // Android paints `selectionColor` opaque, which would hide the selected text.
+      selectionColor={Platform.OS === 'ios' ? accent : undefined}
+      cursorColor={accent}
+      selectionHandleColor={accent}
+      style={[{ minHeight: TOUCH_TARGET_SIZE, padding: 0, fontSize: FONT_SIZES.body, color: textPrimary }, style]}
       {...props}
     />
   );

@@ -1,9 +1,10 @@
 import { XStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { FLOATING_SHADOW } from '@/tamagui.config';
-import { TAB_BAR_HEIGHT } from './screen-layout';
+import { TAB_BAR_HEIGHT, useFloatingBottomOffset } from './screen-layout';
 import { BodyText } from './text';
 import { Touchable } from './touchable';
 
@@ -11,6 +12,7 @@ type ToastAction = { label: string; onPress: () => void };
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
+const TAB_BAR_GAP = 8;
 
 /** Shows one short sentence, replacing any toast that is still visible. */
 export function showToast(message: string, action?: ToastAction): void {
@@ -26,7 +28,19 @@ export function dismissToast(): void {
 }
 
 export function ToastHost(): ReactElement {
-  return <Toaster position="bottom-center" offset={TAB_BAR_HEIGHT + 16} />;
+  return (
+    <Toaster
+      position="bottom-center"
+      // `offset` replaces the safe-area inset, so it must include it.
+      offset={useFloatingBottomOffset() + TAB_BAR_HEIGHT + TAB_BAR_GAP}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
+    />
+  );
+}
+
+/** The default overlay is modal, which keeps VoiceOver from the screen while a toast is visible. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
 }
 
 function ToastContent({ message, action }: { message: string; action?: ToastAction }): ReactElement {

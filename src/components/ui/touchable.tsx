@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'aria-label'> & {
@@ -12,7 +12,8 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'aria-label'> & {
 export function Touchable({ label, role = 'button', style, disabled, ...props }: Props): ReactElement {
   return (
     <Pressable
-      role={role}
+      // iOS gives the role `tab` no trait, so VoiceOver would not announce a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [

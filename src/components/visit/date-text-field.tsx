@@ -81,7 +81,7 @@ function DateReading({ reading }: { reading: string }): ReactElement {
       <YStack pt={2}>
         <Icon icon={Check} color="visited" size={15} strokeWidth={2.5} />
       </YStack>
-      <BodyText flex={1} size="footnote" fontWeight="600" color="$visited">
+      <BodyText flex={1} size="footnote" bold color="$visited">
         {reading}
       </BodyText>
     </XStack>

@@ -15,7 +15,6 @@ export function NativeMarker({ pin, colorScheme, onPress }: Props): ReactElement
   const imageSize = getPinImageSize(pin.size);
   const markerProps = {
     coordinate: { latitude: pin.position.lat, longitude: pin.position.lng },
-    accessibilityLabel: pin.accessibilityLabel,
     onPress: () => onPress?.(pin.id),
   };
 

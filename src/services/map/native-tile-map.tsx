@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 import { transformCamera, type Camera, type Size } from '@/lib/map-camera';
 import type { TileMapProps } from './map-service';
@@ -54,37 +54,40 @@ export function NativeTileMap({ ref, onTilesLoad, onTilesError, ...props }: Tile
     if (region.longitudeDelta > 0) onCameraChange?.(convertRegionToCamera(region, viewport));
   }
 
+  // Native markers take no accessibility label, so screen readers use the list of the same shrines instead.
   return (
-    <MapView
-      // Google Maps reads `userInterfaceStyle` only when it is created.
-      key={isAndroid ? colorScheme : undefined}
-      ref={mapRef}
-      style={viewport}
-      userInterfaceStyle={colorScheme}
-      mapType={isAndroid ? 'standard' : 'mutedStandard'}
-      initialRegion={convertCameraToRegion(initialCamera, viewport)}
-      // On iOS this prop prompts for permission by itself, so it must stay false until permission is granted.
-      showsUserLocation={currentPosition !== undefined}
-      showsMyLocationButton={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      onMapReady={isAndroid ? undefined : handleLoad}
-      onMapLoaded={isAndroid ? handleLoad : undefined}
-      onRegionChangeComplete={handleRegionChange}
-    >
-      {pins.map((pin) => (
-        // A new key replaces the marker, so that it cannot keep a stale image.
-        <NativeMarker
-          key={`${pin.id}-${pin.kind}-${pin.size}`}
-          pin={pin}
-          colorScheme={colorScheme}
-          onPress={onPinPress}
-        />
-      ))}
-    </MapView>
+    <View aria-hidden>
+      <MapView
+        // Google Maps reads `userInterfaceStyle` only when it is created.
+        key={isAndroid ? colorScheme : undefined}
+        ref={mapRef}
+        style={viewport}
+        userInterfaceStyle={colorScheme}
+        mapType={isAndroid ? 'standard' : 'mutedStandard'}
+        initialRegion={convertCameraToRegion(initialCamera, viewport)}
+        // On iOS this prop prompts for permission by itself, so it must stay false until permission is granted.
+        showsUserLocation={currentPosition !== undefined}
+        showsMyLocationButton={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        onMapReady={isAndroid ? undefined : handleLoad}
+        onMapLoaded={isAndroid ? handleLoad : undefined}
+        onRegionChangeComplete={handleRegionChange}
+      >
+        {pins.map((pin) => (
+          // A new key replaces the marker, so that it cannot keep a stale image.
+          <NativeMarker
+            key={`${pin.id}-${pin.kind}-${pin.size}`}
+            pin={pin}
+            colorScheme={colorScheme}
+            onPress={onPinPress}
+          />
+        ))}
+      </MapView>
+    </View>
   );
 }

@@ -1,0 +1,84 @@
+import { TamaguiProvider } from '@tamagui/core';
+import { render, screen } from '@testing-library/react-native';
+import Stamp from 'lucide-react-native/icons/stamp';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+import { CameraButtons } from '@/components/map/map-controls';
+import { FilterChips } from '@/components/ui/filter-chips';
+import { TAB_BAR_HEIGHT } from '@/components/ui/screen-layout';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { TextField } from '@/components/ui/text-field';
+import { ToastHost } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/touchable';
+import { PALETTES, tamaguiConfig } from '@/tamagui.config';
+
+jest.mock('sonner-native', () => ({ Toaster: jest.fn(() => null) }));
+jest.mock('react-native-screens', () => ({ FullWindowOverlay: 'FullWindowOverlay' }));
+
+const isIos = Platform.OS === 'ios';
+const INSETS = { top: 0, right: 0, bottom: 34, left: 0 };
+
+const renderControl = (control: ReactElement) =>
+  render(
+    <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
+      <SafeAreaInsetsContext value={INSETS}>{control}</SafeAreaInsetsContext>
+    </TamaguiProvider>,
+  );
+
+describe('the toast host', () => {
+  async function renderToasterProps() {
+    await renderControl(<ToastHost />);
+    return jest.mocked(Toaster).mock.lastCall![0];
+  }
+
+  test('clears the bottom inset and the tab bar', async () => {
+    expect((await renderToasterProps()).offset).toBeGreaterThan(INSETS.bottom + TAB_BAR_HEIGHT);
+  });
+
+  test('has a non-modal overlay on iOS, and none on Android', async () => {
+    const { ToasterOverlayWrapper: Overlay } = await renderToasterProps();
+
+    await render(<>{Overlay && <Overlay>{null}</Overlay>}</>);
+
+    expect(screen.root?.props.unstable_accessibilityContainerViewIsModal).toBe(isIos ? false : undefined);
+  });
+});
+
+const filterChips = <FilterChips choices={[]} value="all" onChange={jest.fn()} />;
+
+test.each([
+  ['御朱印', <SwitchRow key="switch" title="御朱印" icon={Stamp} value onValueChange={jest.fn()} />],
+  ['絞り込み', filterChips],
+  [
+    '現在地を取得しています',
+    <CameraButtons key="spinner" isLocating hasPosition onLocate={jest.fn()} onFit={undefined} />,
+  ],
+])('the label %s reaches the native view', async (label, control) => {
+  await renderControl(control);
+
+  expect(screen.getByLabelText(label)).toHaveProp('accessibilityLabel', label);
+});
+
+test('a filter chip takes the first tap while the keyboard is open', async () => {
+  await renderControl(filterChips);
+
+  expect(screen.getByLabelText('絞り込み')).toHaveProp('keyboardShouldPersistTaps', 'handled');
+});
+
+test('a text field tints its selection only on iOS', async () => {
+  await renderControl(<TextField aria-label="メモ" />);
+
+  expect(screen.getByLabelText('メモ').props.selectionColor).toBe(isIos ? PALETTES.light.accent : undefined);
+});
+
+test('a tab has the role button on iOS', async () => {
+  await renderControl(
+    <Touchable role="tab" label="年表">
+      {null}
+    </Touchable>,
+  );
+
+  expect(screen.getByRole(isIos ? 'button' : 'tab', { name: '年表' })).toBeOnTheScreen();
+});
