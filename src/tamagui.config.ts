@@ -61,16 +61,37 @@ export const PALETTES: Record<ColorScheme, Palette> = { light: lightPalette, dar
 
 export const MINCHO_FONT_FAMILY = 'ShipporiMincho_700Bold';
 export const SCREEN_PADDING = 16;
-export const CARD_RADIUS = 16;
+export const SECTION_GAP = 22;
+const CARD_RADIUS = 16;
 export const TOUCH_TARGET_SIZE = 44;
+/** The diameter of a round button, and the height of the search pill. */
+export const CONTROL_SIZE = 46;
 export const CONTENT_WIDTH_LIMIT = 640;
 export const FLOATING_SHADOW = '0 2px 12px rgba(31, 27, 24, 0.12)';
 export const TILE_SHADOW = '0 1px 4px rgba(31, 27, 24, 0.1)';
 
-export const FONT_SIZES = { caption: 11, footnote: 13, body: 15, rowTitle: 17, title: 22, heading: 28, display: 34 };
-const LINE_HEIGHTS = { caption: 16, footnote: 19, body: 23, rowTitle: 24, title: 30, heading: 38, display: 44 };
+export const FONT_SIZES = {
+  caption: 11,
+  metadata: 12,
+  footnote: 13,
+  body: 15,
+  rowTitle: 17,
+  title: 22,
+  heading: 28,
+  display: 34,
+};
+export const LINE_HEIGHTS = {
+  caption: 16,
+  metadata: 19,
+  footnote: 19,
+  body: 23,
+  rowTitle: 24,
+  title: 30,
+  heading: 38,
+  display: 44,
+};
 
-const fontScale = {
+const fontMetrics = {
   size: { ...FONT_SIZES, true: FONT_SIZES.body },
   lineHeight: { ...LINE_HEIGHTS, true: LINE_HEIGHTS.body },
 };
@@ -79,11 +100,11 @@ export const tamaguiConfig = createTamagui({
   shorthands,
   themes: PALETTES,
   fonts: {
-    body: createFont({ family: 'System', ...fontScale }),
-    mincho: createFont({ family: MINCHO_FONT_FAMILY, ...fontScale }),
+    body: createFont({ family: 'System', ...fontMetrics }),
+    mincho: createFont({ family: MINCHO_FONT_FAMILY, ...fontMetrics }),
   },
   tokens: createTokens({
-    space: { true: SCREEN_PADDING, screenPadding: SCREEN_PADDING, cardPadding: 14, cardGap: 12, sectionGap: 22 },
+    space: { true: SCREEN_PADDING, screenPadding: SCREEN_PADDING, cardPadding: 14, cardGap: 12 },
     size: { true: TOUCH_TARGET_SIZE, touchTarget: TOUCH_TARGET_SIZE },
     radius: { true: CARD_RADIUS, card: CARD_RADIUS, cell: 12, pill: 999 },
     zIndex: { true: 0 },

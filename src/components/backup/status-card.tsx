@@ -8,6 +8,7 @@ import { TONE_COLORS } from '@/components/ui/tone';
 import { Touchable } from '@/components/ui/touchable';
 import { useServices } from '@/hooks/use-app-context';
 import { useSyncState } from '@/hooks/use-sync-state';
+import { CONTROL_SIZE } from '@/tamagui.config';
 import { AccountConflictChoice } from './account-conflict-choice';
 import { SignInControl } from './sign-in-control';
 import { useStatusAppearance } from './use-status-appearance';
@@ -25,8 +26,8 @@ export function StatusCard({ onPress, children }: Props): ReactElement {
     <YStack gap={10} p="$cardPadding">
       <XStack items="center" gap={12}>
         <YStack
-          width={46}
-          height={46}
+          width={CONTROL_SIZE}
+          height={CONTROL_SIZE}
           items="center"
           justify="center"
           rounded="$pill"

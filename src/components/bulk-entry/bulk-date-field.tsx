@@ -58,7 +58,7 @@ export function BulkDateField(props: Props): ReactElement {
           {...textFieldProps}
         />
         {field.date !== undefined && storedDates.includes(field.date) && (
-          <BodyText px={4} size="footnote" fontSize={12} secondary>
+          <BodyText px={4} size="metadata" secondary>
             この日付は記録済みです。
           </BodyText>
         )}

@@ -55,11 +55,11 @@ export function BulkRowSummary({ shrine, flags, storedDates, isChecked, onPress 
         <YStack flex={1}>
           <ShrineName name={shrine.nameJa} />
           <XStack flexWrap="wrap" columnGap={10}>
-            <BodyText size="footnote" fontSize={12} secondary>
+            <BodyText size="metadata" secondary>
               {subtitle}
             </BodyText>
             {datesText !== undefined && (
-              <BodyText size="footnote" fontSize={12} color="$visited">
+              <BodyText size="metadata" color="$visited">
                 {datesText}
               </BodyText>
             )}

@@ -25,14 +25,14 @@ export function InnerShrineRow({ innerShrine, overline }: Props): ReactElement {
       <XStack items="center" gap={8} px="$cardPadding" py={12}>
         <YStack flex={1}>
           {overline !== undefined && (
-            <BodyText size="footnote" fontSize={12} secondary>
+            <BodyText size="metadata" secondary>
               {overline}
             </BodyText>
           )}
           <ShrineName name={innerShrine.nameJa} />
           <XStack items="center" flexWrap="wrap" columnGap={8} rowGap={4} mt={5}>
             <Badge {...appearance} />
-            <BodyText shrink={1} size="footnote" fontSize={12} secondary>
+            <BodyText shrink={1} size="metadata" secondary>
               {time}
             </BodyText>
           </XStack>

@@ -13,9 +13,8 @@ import { RoundButton } from '@/components/ui/round-button';
 import { usePalette } from '@/hooks/use-palette';
 import type { Rectangle } from '@/lib/label-layout';
 import type { Size } from '@/lib/map-camera';
-import { SCREEN_PADDING } from '@/tamagui.config';
+import { CONTROL_SIZE, SCREEN_PADDING } from '@/tamagui.config';
 
-export const CONTROL_SIZE = 46;
 export const CONTROL_GAP = 8;
 
 /** The distance from the top of the screen to the bottom of the search pill. */

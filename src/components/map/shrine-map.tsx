@@ -7,16 +7,9 @@ import type { LatLng, Shrine } from '@/lib/catalog-types';
 import { fitCamera, isSimilarCamera, type Camera, type Size } from '@/lib/map-camera';
 import { quantizeScale } from '@/lib/pin-layout';
 import type { MapHandle } from '@/services/map/map-service';
-import { SCREEN_PADDING } from '@/tamagui.config';
+import { CONTROL_SIZE, SCREEN_PADDING } from '@/tamagui.config';
 import { LocationHint } from './location-hint';
-import {
-  CameraButtons,
-  CONTROL_GAP,
-  CONTROL_SIZE,
-  getCameraButtonsArea,
-  MapTopBar,
-  useTopBarHeight,
-} from './map-controls';
+import { CameraButtons, CONTROL_GAP, getCameraButtonsArea, MapTopBar, useTopBarHeight } from './map-controls';
 import { MapSurface } from './map-surface';
 import { TILE_NOTICE_HEIGHT, TileNotice } from './tile-notice';
 import { useShrinePins } from './use-shrine-pins';

@@ -33,7 +33,7 @@ export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
               ))}
             </XStack>
             <XStack items="center" gap={2} opacity={0.8}>
-              <BodyText shrink={1} size="footnote" fontSize={12} color="$onPhotoBackdrop">
+              <BodyText shrink={1} size="metadata" color="$onPhotoBackdrop">
                 {formatProvinceAndPrefecture(shrine)}
               </BodyText>
               <Icon icon={ChevronRight} color="onPhotoBackdrop" size={13} />

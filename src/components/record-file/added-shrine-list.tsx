@@ -43,7 +43,7 @@ function AddedShrineRow({ shrine, counts }: ShrineAdditions): ReactElement {
     >
       <YStack flex={1}>
         <ShrineName name={shrine.nameJa} />
-        <BodyText size="footnote" fontSize={12} secondary>
+        <BodyText size="metadata" secondary>
           {subtitle}
         </BodyText>
       </YStack>

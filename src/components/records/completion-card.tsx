@@ -53,11 +53,11 @@ export function CompletionCard(): ReactElement {
 function Milestone({ label, date }: { label: string; date: string }): ReactElement {
   return (
     <YStack flex={1} items="center">
-      <BodyText size="footnote" fontSize={12} color="$accent" bold>
+      <BodyText size="metadata" color="$accent" bold>
         {label}
       </BodyText>
       <MinchoText text="center">{formatDate(date)}</MinchoText>
-      <BodyText size="footnote" fontSize={12} secondary text="center">
+      <BodyText size="metadata" secondary text="center">
         {formatEraYear(date)}
       </BodyText>
     </YStack>

@@ -36,7 +36,7 @@ export function ProgressRing({ progress }: { progress: Progress }): ReactElement
         <MinchoText size="display" lineHeight={40} allowFontScaling={false}>
           {visited}
         </MinchoText>
-        <BodyText size="footnote" fontSize={12} lineHeight={15} secondary maxFontSizeMultiplier={1.3}>
+        <BodyText size="metadata" lineHeight={15} secondary maxFontSizeMultiplier={1.3}>
           / {total}
         </BodyText>
       </YStack>

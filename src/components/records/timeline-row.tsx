@@ -28,7 +28,7 @@ export function TimelineRow({ shrine, visit }: Props): ReactElement {
       <XStack items="center" gap={10} px="$cardPadding" py={10}>
         <YStack width={58 * Math.min(fontScale, 1.4)}>
           {date ? (
-            <BodyText size="footnote" fontSize={12} secondary bold>
+            <BodyText size="metadata" secondary bold>
               {formatMonthAndDay(date) || '月日不明'}
             </BodyText>
           ) : (
@@ -38,7 +38,7 @@ export function TimelineRow({ shrine, visit }: Props): ReactElement {
         <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={state} size={38} />
         <YStack flex={1}>
           <ShrineName name={shrine.nameJa} fontSize={16} />
-          <BodyText size="footnote" fontSize={12} secondary numberOfLines={1}>
+          <BodyText size="metadata" secondary numberOfLines={1}>
             {visit?.note ?? formatProvinceAndPrefecture(shrine)}
           </BodyText>
         </YStack>

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { REGIONS } from '@/lib/catalog';
 import type { Region } from '@/lib/catalog-types';
 import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search-suggestions';
+import { SECTION_GAP } from '@/tamagui.config';
 
 type Props = { onSelect: (query: string) => void };
 
@@ -19,7 +20,7 @@ export function SearchSuggestions({ onSelect }: Props): ReactElement {
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[padding, { paddingTop: 8, gap: 22 }]}
+      contentContainerStyle={[padding, { paddingTop: 8, gap: SECTION_GAP }]}
     >
       <Section title="祭神から探す">
         <XStack flexWrap="wrap" gap={8}>

@@ -34,7 +34,7 @@ export function ShrineRow({ shrine, subtitle, children, childrenLabel }: Props):
         <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={getShrineState(record)} size={40} />
         <YStack flex={1}>
           <ShrineName name={shrine.nameJa} />
-          <BodyText size="footnote" fontSize={12} secondary>
+          <BodyText size="metadata" secondary>
             {subtitleText}
           </BodyText>
           {children}

@@ -52,7 +52,7 @@ function SourceRow({ source }: { source: Source }): ReactElement {
     <XStack items="center" gap={12} px="$cardPadding" py={10}>
       <YStack flex={1}>
         <BodyText size="footnote">{title}</BodyText>
-        <BodyText size="footnote" fontSize={12} secondary>
+        <BodyText size="metadata" secondary>
           {credit}
         </BodyText>
       </YStack>

@@ -16,7 +16,7 @@ export function FactRow({ icon, iconColor = 'textSecondary', label, text }: Prop
       </YStack>
       <YStack flex={1} gap={2}>
         {label !== undefined && (
-          <BodyText size="footnote" fontSize={12} lineHeight={22} secondary bold>
+          <BodyText size="metadata" lineHeight={22} secondary bold>
             {label}
           </BodyText>
         )}

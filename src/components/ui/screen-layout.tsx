@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING } from '@/tamagui.config';
+import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SECTION_GAP } from '@/tamagui.config';
 
 export const TAB_BAR_HEIGHT = 62;
 
@@ -27,7 +27,7 @@ export function ScreenScrollView({ hasTabBar, ...props }: Props): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[CONTENT_COLUMN_STYLE, padding, { paddingTop: 8, gap: 22 }]}
+      contentContainerStyle={[CONTENT_COLUMN_STYLE, padding, { paddingTop: 8, gap: SECTION_GAP }]}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ export const BodyText = styled(Text, {
   variants: {
     size: {
       caption: { fontSize: '$caption', lineHeight: '$caption' },
+      metadata: { fontSize: '$metadata', lineHeight: '$metadata' },
       footnote: { fontSize: '$footnote', lineHeight: '$footnote' },
       body: { fontSize: '$body', lineHeight: '$body' },
       rowTitle: { fontSize: '$rowTitle', lineHeight: '$rowTitle' },

@@ -67,7 +67,7 @@ export function DateTextField(props: Props): ReactElement {
       {visibleError !== undefined && <FieldError message={visibleError} />}
       {field.date !== undefined && <DateReading reading={formatDateReading(field.date, field.text)} />}
       {hasHint && (
-        <BodyText px={4} size="footnote" fontSize={12} secondary>
+        <BodyText px={4} size="metadata" secondary>
           {DATE_EXAMPLES}
         </BodyText>
       )}

@@ -22,7 +22,7 @@ export function VisitDateField({ control }: { control: Control<VisitFormValues> 
         hasPersistentHint
         selectTextOnFocus
         accessory={
-          <BodyText px="$cardPadding" size="footnote" fontSize={12} secondary maxFontSizeMultiplier={1.3}>
+          <BodyText px="$cardPadding" size="metadata" secondary maxFontSizeMultiplier={1.3}>
             西暦・和暦
           </BodyText>
         }

@@ -56,7 +56,7 @@ function VisitRow({ visit: { id, shrineId, date, note } }: { visit: Visit }): Re
         <YStack flex={1}>
           <XStack items="baseline" flexWrap="wrap" columnGap={8}>
             <BodyText bold>{dateLabel}</BodyText>
-            <BodyText size="footnote" fontSize={12} secondary>
+            <BodyText size="metadata" secondary>
               {eraYear}
             </BodyText>
           </XStack>
