@@ -2,10 +2,11 @@ import { TamaguiProvider } from '@tamagui/core';
 import { render, screen } from '@testing-library/react-native';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { CameraButtons } from '@/components/map/map-controls';
+import { CappedText } from '@/components/ui/capped-text';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { TAB_BAR_HEIGHT } from '@/components/ui/screen-layout';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -81,4 +82,20 @@ test('a tab has the role button on iOS', async () => {
   );
 
   expect(screen.getByRole(isIos ? 'button' : 'tab', { name: '年表' })).toBeOnTheScreen();
+});
+
+test.each([
+  { fontScale: 1.25, expected: { fontSize: 25, lineHeight: 50 } },
+  { fontScale: 2, expected: { fontSize: 30, lineHeight: 60 } },
+])('text capped at 1.5 has $expected at a system scale of $fontScale', async ({ fontScale, expected }) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+  await renderControl(
+    <CappedText maxFontScale={1.5} fontSize={20} lineHeight={40}>
+      関東
+    </CappedText>,
+  );
+
+  expect(screen.getByText('関東')).toHaveStyle(expected);
+  expect(screen.getByText('関東')).toHaveProp('allowFontScaling', false);
 });

@@ -4,9 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactElement } from 'react';
 import { FlagIcon } from '@/components/shrine/flag-icons';
+import { CappedText } from '@/components/ui/capped-text';
 import { Icon } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/screen-layout';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useProgress } from '@/hooks/use-notebook';
 import { REGIONS, SHRINES } from '@/lib/catalog';
@@ -43,15 +44,16 @@ function NationalTotal(): ReactElement {
   const progress = useProgress(SHRINES);
   return (
     <YStack self="flex-start" pl={4}>
-      <MinchoText
+      <CappedText
+        fontFamily="$mincho"
         role="heading"
         size="title"
         fontSize={24}
         letterSpacing={2}
-        maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}
+        maxFontScale={TOTAL_MAX_FONT_SCALE}
       >
         諸国一の宮
-      </MinchoText>
+      </CappedText>
       <YStack
         accessible
         role="img"
@@ -61,17 +63,17 @@ function NationalTotal(): ReactElement {
           <MinchoText fontSize={60} lineHeight={72} allowFontScaling={false}>
             {progress.visited}
           </MinchoText>
-          <MinchoText size="title" fontSize={20} secondary maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}>
+          <CappedText fontFamily="$mincho" size="title" fontSize={20} secondary maxFontScale={TOTAL_MAX_FONT_SCALE}>
             / {progress.total}
-          </MinchoText>
+          </CappedText>
         </XStack>
         <XStack gap={16}>
           {(['seal', 'wanted'] as const).map((flag) => (
             <XStack key={flag} items="center" gap={5}>
               <FlagIcon flag={flag} size={15} />
-              <BodyText size="footnote" secondary maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}>
+              <CappedText size="footnote" secondary maxFontScale={TOTAL_MAX_FONT_SCALE}>
                 {progress[flag]}
-              </BodyText>
+              </CappedText>
             </XStack>
           ))}
         </XStack>
@@ -98,7 +100,9 @@ function InnerShrineLink(): ReactElement {
         boxShadow={TILE_SHADOW}
       >
         <Icon icon={Mountain} color="accent" size={18} />
-        <MinchoText maxFontSizeMultiplier={1.5}>奥宮・奥の院</MinchoText>
+        <CappedText fontFamily="$mincho" maxFontScale={1.5}>
+          奥宮・奥の院
+        </CappedText>
         <Icon icon={ChevronRight} color="unmarked" size={16} />
       </XStack>
     </Touchable>

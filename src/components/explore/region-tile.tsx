@@ -1,7 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import Svg, { ClipPath, Defs, Rect } from 'react-native-svg';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { CappedText } from '@/components/ui/capped-text';
 import { Touchable } from '@/components/ui/touchable';
 import { useProgress } from '@/hooks/use-notebook';
 import { usePalette } from '@/hooks/use-palette';
@@ -51,24 +51,31 @@ export function RegionTile({ region, cellSize }: Props): ReactElement {
         </Svg>
       </YStack>
       <YStack position="absolute" inset={0} items="center" justify="center">
-        <MinchoText
+        <CappedText
+          fontFamily="$mincho"
           lineHeight={20}
           color={isSolid ? '$onFilled' : '$textPrimary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontScale={MAX_FONT_SCALE}
         >
           {region.nameJa}
-        </MinchoText>
-        <BodyText
-          size="caption"
-          fontSize={12}
+        </CappedText>
+        <CappedText
+          size="metadata"
+          lineHeight={16}
           color={isSolid ? '$onFilled' : '$textSecondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontScale={MAX_FONT_SCALE}
         >
-          <BodyText size="caption" fontSize={12} bold color={isSolid ? '$onFilled' : '$visited'}>
+          <CappedText
+            size="metadata"
+            lineHeight={16}
+            maxFontScale={MAX_FONT_SCALE}
+            bold
+            color={isSolid ? '$onFilled' : '$visited'}
+          >
             {progress.visited}
-          </BodyText>
+          </CappedText>
           /{progress.total}
-        </BodyText>
+        </CappedText>
       </YStack>
     </Touchable>
   );

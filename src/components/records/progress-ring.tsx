@@ -2,7 +2,8 @@ import { YStack } from '@tamagui/stacks';
 import range from 'lodash-es/range';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { CappedText } from '@/components/ui/capped-text';
+import { MinchoText } from '@/components/ui/text';
 import { usePalette } from '@/hooks/use-palette';
 import { describeProgress, type Progress } from '@/lib/progress';
 
@@ -36,9 +37,9 @@ export function ProgressRing({ progress }: { progress: Progress }): ReactElement
         <MinchoText size="display" lineHeight={40} allowFontScaling={false}>
           {visited}
         </MinchoText>
-        <BodyText size="metadata" lineHeight={15} secondary maxFontSizeMultiplier={1.3}>
+        <CappedText size="metadata" lineHeight={15} secondary maxFontScale={1.3}>
           / {total}
-        </BodyText>
+        </CappedText>
       </YStack>
     </YStack>
   );

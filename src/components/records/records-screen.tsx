@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { ProvinceSeal } from '@/components/shrine/province-seal';
+import { CappedText } from '@/components/ui/capped-text';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingSurface } from '@/components/ui/floating-surface';
@@ -10,7 +11,6 @@ import { Icon } from '@/components/ui/icon';
 import { TopSafeArea } from '@/components/ui/screen-layout';
 import { ScreenTitle } from '@/components/ui/screen-title';
 import { SegmentedControl, type Choice } from '@/components/ui/segmented-control';
-import { BodyText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { useNotebook } from '@/hooks/use-notebook';
@@ -68,9 +68,9 @@ function BulkEntryButton(): ReactElement {
     <Touchable label="まとめて入力" onPress={openBulkEntry}>
       <FloatingSurface gap={7} minH={40} px={16}>
         <Icon icon={ListChecks} color="accent" size={17} />
-        <BodyText size="footnote" bold color="$accent" maxFontSizeMultiplier={1.5}>
+        <CappedText size="footnote" bold color="$accent" maxFontScale={1.5}>
           まとめて入力
-        </BodyText>
+        </CappedText>
       </FloatingSurface>
     </Touchable>
   );

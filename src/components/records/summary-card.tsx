@@ -2,9 +2,10 @@ import { XStack, YStack } from '@tamagui/stacks';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 import { FlagIcon } from '@/components/shrine/flag-icons';
+import { CappedText } from '@/components/ui/capped-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { BodyText } from '@/components/ui/text';
 import { useProgress } from '@/hooks/use-notebook';
 import { SHRINES } from '@/lib/catalog';
 import { ProgressRing } from './progress-ring';
@@ -34,9 +35,9 @@ function CountRow({ icon, label, count }: { icon: ReactElement; label: string; c
       <BodyText flex={1} size="footnote" secondary>
         {label}
       </BodyText>
-      <MinchoText size="title" fontSize={21} maxFontSizeMultiplier={1.5}>
+      <CappedText fontFamily="$mincho" size="title" fontSize={21} maxFontScale={1.5}>
         {count}
-      </MinchoText>
+      </CappedText>
     </XStack>
   );
 }

@@ -4,10 +4,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { CappedText } from '@/components/ui/capped-text';
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { Icon } from '@/components/ui/icon';
 import { TAB_BAR_HEIGHT, useFloatingBottomOffset } from '@/components/ui/screen-layout';
-import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
 const TABS = [
@@ -55,9 +55,9 @@ function TabButton({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
       onPress={onPress}
     >
       <Icon icon={tab.icon} color={color} size={24} />
-      <BodyText size="caption" bold={isFocused} color={`$${color}`} maxFontSizeMultiplier={1.4}>
+      <CappedText size="caption" bold={isFocused} color={`$${color}`} maxFontScale={1.4}>
         {tab.label}
-      </BodyText>
+      </CappedText>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
+import { CappedText } from './capped-text';
 import { CONTENT_COLUMN_STYLE } from './screen-layout';
-import { MinchoText } from './text';
 
 /** The title row of a tab. `children` stand at its right. */
 export function ScreenTitle({ title, children }: { title: string; children?: ReactNode }): ReactElement {
@@ -16,9 +16,9 @@ export function ScreenTitle({ title, children }: { title: string; children?: Rea
       pl={20}
       pr="$screenPadding"
     >
-      <MinchoText role="heading" size="heading" maxFontSizeMultiplier={1.5}>
+      <CappedText fontFamily="$mincho" role="heading" size="heading" maxFontScale={1.5}>
         {title}
-      </MinchoText>
+      </CappedText>
       {children}
     </XStack>
   );

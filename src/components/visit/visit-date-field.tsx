@@ -1,7 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { BodyText } from '@/components/ui/text';
+import { CappedText } from '@/components/ui/capped-text';
 import { useDateField } from '@/hooks/use-date-field';
 import type { VisitFormValues } from '@/lib/visit-form';
 import { DateSelector } from './date-selector';
@@ -22,9 +22,9 @@ export function VisitDateField({ control }: { control: Control<VisitFormValues> 
         hasPersistentHint
         selectTextOnFocus
         accessory={
-          <BodyText px="$cardPadding" size="metadata" secondary maxFontSizeMultiplier={1.3}>
+          <CappedText px="$cardPadding" size="metadata" secondary maxFontScale={1.3}>
             西暦・和暦
-          </BodyText>
+          </CappedText>
         }
       />
       <DateSelector field={field} />
