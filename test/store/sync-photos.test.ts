@@ -153,26 +153,26 @@ test('a photo that another device deleted before its upload leaves the queue', a
   expect(phone.getSyncState()).toMatchObject({ status: 'idle', pendingChanges: 0 });
 });
 
-test.each(['uploadPhoto', 'downloadPhoto'] as const)(
-  'a file whose %s always fails blocks no other',
-  async (endpoint) => {
+describe.each(['uploadPhoto', 'downloadPhoto'] as const)('a file whose %s always fails', (endpoint) => {
+  test.each([0, 1])('does not block another that fails %i times', async (failureCount) => {
     const { phone, tablet, server } = await createDevicePair();
-    const brokenPhotoId = createSampleUuid(1);
+    const [brokenPhotoId, photoId] = [createSampleUuid(1), createSampleUuid(2)];
     const handleRequest = server.api[endpoint].bind(server.api);
+    let remainingFailureCount = failureCount;
     Object.assign(server.api, {
-      [endpoint]: (token: string, photoId: string, fileUri: string) =>
-        photoId === brokenPhotoId
+      [endpoint]: (token: string, requestedId: string, fileUri: string) =>
+        requestedId === brokenPhotoId || remainingFailureCount-- > 0
           ? Promise.resolve({ failure: { cause: 'refused', status: 500 } })
-          : handleRequest(token, photoId, fileUri),
+          : handleRequest(token, requestedId, fileUri),
     });
     await phone.addPhoto(JPEG_BYTES, brokenPhotoId);
 
-    const photoId = await phone.addPhoto();
+    await phone.addPhoto(JPEG_BYTES, photoId);
     await advanceTimers(MAX_RETRY_DELAY_MS);
 
     expect([...tablet.photoFiles.files.keys()]).toEqual([photoId]);
-  },
-);
+  });
+});
 
 test('after a server restore, a device that downloaded a photo uploads it again', async () => {
   const { phone, tablet, server } = await createDevicePair();

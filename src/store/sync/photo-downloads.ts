@@ -1,8 +1,8 @@
-import sortBy from 'lodash-es/sortBy';
 import { getLiveRows } from '@/lib/notebook';
 import type { SealPhoto } from '@/lib/rows';
 import type { JpegBytes } from '@/services/photo-files';
 import type { PhotoFileStore } from '../photo-file-store';
+import { createRetryOrder } from './retry-order';
 import type { SyncContext, SyncRun } from './sync-context';
 import { hasStatus, type SyncFailure } from './sync-failure';
 
@@ -17,8 +17,7 @@ export function createPhotoDownloader(context: SyncContext, photoFileStore: Phot
   const { api, session, isStopped, getNotebook } = context;
   // Keeps each sync from asking again for a file that another device has not uploaded yet.
   const requestedIds = new Set<string>();
-  // A run ends at its first failure, so these go last: one broken file must not block the others.
-  const failedIds = new Set<string>();
+  const retryOrder = createRetryOrder();
 
   const isLive = (photoId: string): boolean => getNotebook().photos.get(photoId)?.deleted === false;
 
@@ -41,7 +40,8 @@ export function createPhotoDownloader(context: SyncContext, photoFileStore: Phot
 
   return {
     async run(reportFailure) {
-      for (const { id } of sortBy(getLiveRows(getNotebook().photos), (photo) => failedIds.has(photo.id))) {
+      const liveIds = getLiveRows(getNotebook().photos).map((photo) => photo.id);
+      for (const id of retryOrder.sortIds(liveIds)) {
         if (isStopped()) return;
         if (photoFileStore.getState().uris.has(id) || requestedIds.has(id)) continue;
         // Added before the request, so that `markAsPulled` during the request takes effect.
@@ -49,7 +49,7 @@ export function createPhotoDownloader(context: SyncContext, photoFileStore: Phot
         const failure = await downloadFile(id);
         if (failure) {
           requestedIds.delete(id);
-          failedIds.add(id);
+          retryOrder.recordFailure(id);
           return reportFailure(failure);
         }
       }

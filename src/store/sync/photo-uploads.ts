@@ -1,6 +1,6 @@
-import sortBy from 'lodash-es/sortBy';
 import { dequeuePhotoFiles } from '@/lib/sync/queue';
 import type { PhotoFileStore } from '../photo-file-store';
+import { createRetryOrder } from './retry-order';
 import type { SyncContext, SyncRun } from './sync-context';
 import { hasStatus, type SyncFailure } from './sync-failure';
 
@@ -9,8 +9,7 @@ export function createPhotoUploader(context: SyncContext, photoFileStore: PhotoF
   const { api, session, isStopped, getNotebook, saveNotebook } = context;
   // Files that are too large or are no JPEG. They stay queued, but are not sent again in this session.
   const invalidIds = new Set<string>();
-  // A run ends at its first failure, so these go last: one broken file must not block the others.
-  const failedIds = new Set<string>();
+  const retryOrder = createRetryOrder();
 
   const getUri = (photoId: string): string | undefined => photoFileStore.getState().uris.get(photoId);
   const dequeueFiles = (photoIds: string[]): SyncFailure | undefined =>
@@ -38,13 +37,13 @@ export function createPhotoUploader(context: SyncContext, photoFileStore: PhotoF
   }
 
   return async (reportFailure) => {
-    const queuedIds = sortBy([...getNotebook().queue.photoFiles], (photoId) => failedIds.has(photoId));
+    const queuedIds = retryOrder.sortIds([...getNotebook().queue.photoFiles]);
     // A new `backupId` queues every live photo, including those whose file only another device has.
     let failure = dequeueFiles(queuedIds.filter((photoId) => getUri(photoId) === undefined));
     for (const photoId of queuedIds) {
       if (failure || isStopped()) break;
       failure = await uploadFile(photoId);
-      if (failure) failedIds.add(photoId);
+      if (failure) retryOrder.recordFailure(photoId);
     }
     failure ??= findInvalidPhoto();
     if (failure) reportFailure(failure);
