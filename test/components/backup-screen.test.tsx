@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { applyLocalChanges, EMPTY_NOTEBOOK } from '@/lib/notebook';
+import { applyLocalChanges, EMPTY_NOTEBOOK, type BackupLink } from '@/lib/notebook';
 import { createSampleRecord } from '../../dev/sample-notebooks';
+import { createJpegBytes } from '../fakes/photo-picker';
+import { createPhotoNotebook, repeatShrineId } from '../fixtures/photo-notebook';
 import { advanceTime, renderApp } from '../support/render-app';
 import { createTestServices, type TestServices } from '../support/test-services';
 
@@ -163,5 +165,33 @@ describe('the choice after signing in to a different account', () => {
 
     expect(await screen.findByRole('button', { name: SIGN_IN_LABEL })).toBeOnTheScreen();
     expect(getStoredNotebook().records.size).toBe(1);
+  });
+});
+
+describe('photos whose file is not on this device', () => {
+  function createPhotoServices({ missingCount, backup = {} }: { missingCount: number; backup?: BackupLink }) {
+    const notebook = { ...createPhotoNotebook(repeatShrineId('hitachi-kashima', 3)), backup };
+    const services = createTestServices(notebook);
+    for (const photoId of [...notebook.photos.keys()].slice(missingCount)) {
+      services.photoFiles.files.set(photoId, createJpegBytes());
+    }
+    return services;
+  }
+
+  test.each([
+    [2, /写真2枚は失われます。$/],
+    [0, /記録と写真は残ります。$/],
+  ])('%i of them end the confirmation of a deletion with %s', async (missingCount, expectedMessage) => {
+    const { press } = await renderSignedIn('/backup', createPhotoServices({ missingCount }));
+
+    await press('button', 'バックアップを削除');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('are counted in the choice to merge', async () => {
+    await renderSignedIn('/settings', createPhotoServices({ missingCount: 2, backup: { accountId: 'previous' } }));
+
+    expect(screen.getByRole('button', { name: /^記録をひとつにまとめる.*写真2枚は除く/s })).toBeOnTheScreen();
   });
 });

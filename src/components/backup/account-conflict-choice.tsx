@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Divider, GroupedList } from '@/components/ui/card';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { showToast } from '@/components/ui/toast';
+import { useMissingPhotoCount } from '@/hooks/use-missing-photo-count';
 import { useSyncState } from '@/hooks/use-sync-state';
 import type { SyncFailure } from '@/store/sync/sync-failure';
 import { describeSyncFailure } from './failure-messages';
@@ -18,6 +19,8 @@ function showFailure(failure: SyncFailure | undefined): void {
 export function AccountConflictChoice(): ReactElement {
   const { mergeNotebook, signOut } = useSyncState(({ mergeNotebook, signOut }) => ({ mergeNotebook, signOut }));
   const eraseNotebook = useEraseNotebook();
+  const missingPhotoCount = useMissingPhotoCount();
+  const missingPhotoNote = missingPhotoCount > 0 ? `\n（この端末にない写真${missingPhotoCount}枚は除く）` : '';
   return (
     <>
       <Divider />
@@ -25,7 +28,7 @@ export function AccountConflictChoice(): ReactElement {
         <GroupedRow
           icon={Merge}
           title="記録をひとつにまとめる"
-          description="今のアカウントに加えます"
+          description={`今のアカウントに加えます${missingPhotoNote}`}
           onPress={() => showFailure(mergeNotebook())}
         />
         <GroupedRow

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/section';
 import { showToast } from '@/components/ui/toast';
 import { useStores } from '@/hooks/use-app-context';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useMissingPhotoCount } from '@/hooks/use-missing-photo-count';
 import { useNotebook } from '@/hooks/use-notebook';
 import { describeSyncFailure } from './failure-messages';
 import { useEraseNotebook } from './use-erase-notebook';
@@ -15,6 +16,7 @@ import { useEraseNotebook } from './use-erase-notebook';
 export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void }): ReactElement {
   const { syncStore } = useStores();
   const confirm = useConfirm();
+  const missingPhotoCount = useMissingPhotoCount();
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function confirmSignOut(): Promise<void> {
@@ -32,10 +34,11 @@ export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void 
   }
 
   async function confirmDeletion(): Promise<void> {
+    const missingPhotoNote =
+      missingPhotoCount > 0 ? `ただし、この端末にまだ届いていない写真${missingPhotoCount}枚は失われます。` : '';
     const isConfirmed = await confirm({
       title: 'バックアップを削除しますか？',
-      message:
-        'サーバーの記録と写真をアカウントごと削除し、すべての端末でサインアウトします。元には戻せません。この端末の記録と写真は残ります。',
+      message: `サーバーの記録と写真をアカウントごと削除し、すべての端末でサインアウトします。元には戻せません。この端末の記録と写真は残ります。${missingPhotoNote}`,
       confirmLabel: '削除',
     });
     if (!isConfirmed) return;
