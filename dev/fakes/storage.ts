@@ -18,6 +18,9 @@ export function createFakeStorage(notebook?: Notebook): FakeStorage {
     getString(key) {
       return this.values.get(key);
     },
+    getAllKeys() {
+      return [...this.values.keys()];
+    },
     set(key, value) {
       if (this.isFull) throw new Error(`Cannot write key "${key}": the fake storage is full.`);
       this.values.set(key, value);

@@ -3,6 +3,7 @@ import { createMMKV } from 'react-native-mmkv';
 /** Synchronous storage. `set` throws when the write fails. */
 export type KeyValueStorage = {
   getString(key: string): string | undefined;
+  getAllKeys(): string[];
   set(key: string, value: string): void;
   remove(key: string): void;
 };

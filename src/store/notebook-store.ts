@@ -6,6 +6,7 @@ import type { RowBatch } from '@/lib/rows';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 export const NOTEBOOK_KEY = 'notebook';
+const ARCHIVE_KEY_PREFIX = `${NOTEBOOK_KEY}.unreadable.`;
 
 export type SaveFailure = { cause: 'write' } | { cause: 'limit'; table: LimitedTable };
 
@@ -14,11 +15,14 @@ export type NotebookState = {
   notebook: Notebook;
   /** The stored value when it does not parse. Every write fails until `archiveUnreadableText` is called. */
   unreadableText: string | undefined;
+  /** True while a value that `archiveUnreadableText` moved is stored. */
+  hasArchives: boolean;
   /** Saves rows that the user edited and queues them for sync. */
   saveChanges: (changes: Partial<RowBatch>) => SaveFailure | undefined;
   replaceNotebook: (notebook: Notebook) => SaveFailure | undefined;
   /** Moves the unreadable value to a key of its own and starts an empty notebook. */
   archiveUnreadableText: () => SaveFailure | undefined;
+  removeArchives: () => SaveFailure | undefined;
 };
 
 export type NotebookStore = StoreApi<NotebookState>;
@@ -33,8 +37,11 @@ function loadNotebook(storage: KeyValueStorage): Pick<NotebookState, 'notebook' 
 }
 
 export function createNotebookStore(storage: KeyValueStorage): NotebookStore {
+  const getArchiveKeys = (): string[] => storage.getAllKeys().filter((key) => key.startsWith(ARCHIVE_KEY_PREFIX));
+
   return createStore<NotebookState>((set, get) => ({
     ...loadNotebook(storage),
+    hasArchives: getArchiveKeys().length > 0,
 
     saveChanges(changes) {
       const { notebook, replaceNotebook } = get();
@@ -58,12 +65,22 @@ export function createNotebookStore(storage: KeyValueStorage): NotebookStore {
       const { unreadableText } = get();
       if (unreadableText === undefined) return undefined;
       try {
-        storage.set(`${NOTEBOOK_KEY}.unreadable.${Date.now()}`, unreadableText);
+        storage.set(`${ARCHIVE_KEY_PREFIX}${Date.now()}`, unreadableText);
         storage.remove(NOTEBOOK_KEY);
       } catch {
         return { cause: 'write' };
       }
-      set({ unreadableText: undefined });
+      set({ unreadableText: undefined, hasArchives: true });
+      return undefined;
+    },
+
+    removeArchives() {
+      try {
+        for (const key of getArchiveKeys()) storage.remove(key);
+      } catch {
+        return { cause: 'write' };
+      }
+      set({ hasArchives: false });
       return undefined;
     },
   }));

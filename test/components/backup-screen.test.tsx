@@ -124,6 +124,17 @@ describe('the backup screen', () => {
     expect(await screen.findByText(/削除できませんでした/)).toBeOnTheScreen();
   });
 
+  test('erasing removes an archived notebook, even when the current one is empty', async () => {
+    const services = createTestServices();
+    services.storage.set('notebook.unreadable.1', '{"version":');
+    const { press, answerDialog } = await renderApp('/backup', { services });
+
+    await press('button', ERASE_LABEL);
+    await answerDialog('消す');
+
+    expect(services.storage.getString('notebook.unreadable.1')).toBeUndefined();
+  });
+
   test('warns about unsent changes before erasing', async () => {
     const { press, answerDialog, getStoredNotebook } = await renderApp('/backup', { notebook: NOTEBOOK });
 

@@ -2,6 +2,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { GroupedList } from '@/components/ui/card';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { Section } from '@/components/ui/section';
@@ -73,7 +74,8 @@ export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void 
 
 export function SignedOutRows(): ReactElement {
   const eraseNotebook = useEraseNotebook();
-  const isErasable = useNotebook(
+  const hasArchives = useStore(useStores().notebookStore, (state) => state.hasArchives);
+  const hasNotebookData = useNotebook(
     ({ records, visits, photos, backup }) =>
       records.size + visits.size + photos.size > 0 || backup.accountId !== undefined,
   );
@@ -84,7 +86,7 @@ export function SignedOutRows(): ReactElement {
           icon={Eraser}
           title="この端末の記録を消す"
           isAction
-          disabled={!isErasable}
+          disabled={!hasNotebookData && !hasArchives}
           onPress={() => void eraseNotebook()}
         />
       </GroupedList>

@@ -16,7 +16,7 @@ export type AccountActions = {
   deleteBackup: () => Promise<SyncFailure | undefined>;
   /** Adds the notebook of another account to the signed-in one. */
   mergeNotebook: () => SyncFailure | undefined;
-  /** Removes all rows and photos from this device, and writes no tombstone. */
+  /** Removes all rows, photos and archived notebooks from this device, and writes no tombstone. */
   eraseNotebook: () => SyncFailure | undefined;
 };
 
@@ -92,7 +92,7 @@ export function createAccountActions(options: Options): AccountActions {
       clearLastSyncAt();
       const { uris, removeFiles } = photoFileStore.getState();
       removeFiles([...uris.keys()]);
-      return undefined;
+      return notebookStore.getState().removeArchives() && WRITE_FAILURE;
     },
   };
 }
