@@ -17,6 +17,8 @@ export type DateFieldState = DateInputResult & {
   setTypedText: (text: string) => void;
   setSelection: (selection: DateSelection) => void;
   selectDate: (date: string) => void;
+  /** Sets where the pickers start once a precision is chosen. It does not change the text. */
+  suggestDate: (date: string) => void;
 };
 
 /** Keeps a typed date and its pickers in step. The text is the value; `initialText` is read on mount only. */
@@ -45,8 +47,19 @@ export function useDateField(initialText: string, onChangeText: (text: string) =
   }
 
   const selectDate = (date: string): void => setSelection(createSelection(date, selection.day));
+  const suggestDate = (date: string): void => storeSelection({ ...selection, day: getDayWithin(date, selection.day) });
 
-  return { ...parseDateInput(text, today), text, today, selection, input, setTypedText, setSelection, selectDate };
+  return {
+    ...parseDateInput(text, today),
+    text,
+    today,
+    selection,
+    input,
+    setTypedText,
+    setSelection,
+    selectDate,
+    suggestDate,
+  };
 }
 
 function createSelection(date: string | undefined, preferredDay: string): DateSelection {

@@ -89,6 +89,28 @@ test("a row's pickers write to its date", async () => {
   expect(getStoredDates()).toEqual([['hitachi-kashima', '2016-05']]);
 });
 
+test('opening and closing the pickers records no date', async () => {
+  const { checkShrine, press, getStoredDates } = await openBulkEntry();
+  await checkShrine('鹿島神宮');
+
+  await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
+  await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
+  await press('button', '1社を保存');
+
+  expect(getStoredDates()).toEqual([]);
+});
+
+test('the pickers of an empty row start at the date entered last', async () => {
+  const { checkShrine, press } = await openBulkEntry();
+  await checkShrine('香取神宮', 'H28.5.3');
+  await checkShrine('鹿島神宮');
+
+  await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
+  await press('tab', '年月日');
+
+  expect(getDateInput('鹿島神宮')).toHaveDisplayValue('2016年5月3日');
+});
+
 test('the return key in a filtered row moves on to an empty filter', async () => {
   const { checkShrine } = await openBulkEntry();
   await checkShrine('鹿島神宮', 'H28');

@@ -35,13 +35,13 @@ test("a timeline row opens that visit's editor", async () => {
   expect(await screen.findByDisplayValue('朝いちばんの奥参道。要石まで歩いた。')).toBeOnTheScreen();
 });
 
-test('an undated shrine opens the editor for a new visit', async () => {
+test('an undated shrine opens the editor with an empty date', async () => {
   const { press } = await renderApp('/records', { notebook: createHokkaidoNotebook() });
   await press('tab', '年表');
 
   await press('button', '北海道神宮、日付未設定');
 
-  expect(await screen.findByRole('button', { name: '保存' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('参拝日（西暦・和暦で入力）')).toHaveDisplayValue('');
 });
 
 test('the seal book marks only a completed region', async () => {

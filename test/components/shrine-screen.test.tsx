@@ -52,6 +52,17 @@ test("the toast after marking records today's date", async () => {
   expect(getLiveRows(getStoredNotebook().visits)).toMatchObject([{ shrineId: KASHIMA.id, date: getToday() }]);
 });
 
+test('the toast adds no second visit when today was recorded in the meantime', async () => {
+  const { press, getStoredNotebook } = await renderApp(KASHIMA_URL);
+  await press('switch', '参拝済み');
+  await press('button', '参拝日を追加');
+  await press('button', '保存');
+
+  await press('button', '今日の日付を記録');
+
+  expect(getStoredNotebook().visits.size).toBe(1);
+});
+
 test('a verified shrine shows its access guidance', async () => {
   await renderApp(KASHIMA_URL);
 

@@ -32,7 +32,7 @@ export function BulkDateField(props: Props): ReactElement {
 
   function toggleSelector(): void {
     Keyboard.dismiss();
-    if (!isSelectorOpen && field.text === '') field.selectDate(suggestedDate ?? field.today);
+    if (!isSelectorOpen && field.text === '') field.suggestDate(suggestedDate ?? field.today);
     setIsSelectorOpen(!isSelectorOpen);
   }
 

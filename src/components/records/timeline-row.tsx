@@ -7,7 +7,7 @@ import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { openVisitEditor } from '@/components/visit/open-visit-editor';
+import { openUndatedVisitEditor, openVisitEditor } from '@/components/visit/open-visit-editor';
 import { useShrineRecord } from '@/hooks/use-notebook';
 import type { Shrine } from '@/lib/catalog-types';
 import { getShrineState } from '@/lib/flags';
@@ -24,7 +24,10 @@ export function TimelineRow({ shrine, visit }: Props): ReactElement {
   const date = visit?.date;
   const label = [shrine.nameJa, date ? formatDate(date) : '日付未設定', visit?.note].filter(Boolean).join('、');
   return (
-    <Touchable label={label} onPress={() => openVisitEditor(shrine.id, visit?.id)}>
+    <Touchable
+      label={label}
+      onPress={() => (visit ? openVisitEditor(shrine.id, visit.id) : openUndatedVisitEditor(shrine.id))}
+    >
       <XStack items="center" gap={10} px="$cardPadding" py={10}>
         <YStack width={58 * Math.min(fontScale, 1.4)}>
           {date ? (

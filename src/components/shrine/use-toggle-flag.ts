@@ -16,8 +16,15 @@ export function useToggleFlag(shrineId: string): (flag: Flag) => Promise<void> {
   const saveChanges = useSaveChanges();
   const confirm = useConfirm();
 
+  function hasVisitOn(date: string): boolean {
+    const visits = getLiveRows(notebookStore.getState().notebook.visits);
+    return visits.some((visit) => visit.shrineId === shrineId && visit.date === date);
+  }
+
   function recordToday(): void {
     const date = getToday();
+    // The editor or a sync may have added this visit while the offer was visible.
+    if (hasVisitOn(date)) return showToast(`${formatDate(date)}の参拝は記録済みです`);
     const errorMessage = saveChanges((notebook, nowMs) =>
       saveVisit(notebook, { id: createUuid(), shrineId, date }, nowMs),
     );
@@ -25,9 +32,7 @@ export function useToggleFlag(shrineId: string): (flag: Flag) => Promise<void> {
   }
 
   function offerToRecordToday(): void {
-    const today = getToday();
-    const visits = getLiveRows(notebookStore.getState().notebook.visits);
-    if (visits.some((visit) => visit.shrineId === shrineId && visit.date === today)) return;
+    if (hasVisitOn(getToday())) return;
     showToast('参拝済みにしました', { label: '今日の日付を記録', onPress: recordToday });
   }
 

@@ -4,3 +4,8 @@ import { router } from 'expo-router';
 export function openVisitEditor(shrineId: string, visitId?: string): void {
   router.push({ pathname: '/visit', params: { shrineId, ...(visitId !== undefined && { visitId }) } });
 }
+
+/** Adds a visit whose date starts empty instead of today. */
+export function openUndatedVisitEditor(shrineId: string): void {
+  router.push({ pathname: '/visit', params: { shrineId, undated: 'true' } });
+}

@@ -5,15 +5,17 @@ import { useNotebook } from '@/hooks/use-notebook';
 import { findShrine } from '@/lib/catalog';
 import { VisitEditor } from './visit-editor';
 
-type Params = { shrineId?: string; visitId?: string };
+type Params = { shrineId?: string; visitId?: string; undated?: string };
 
 export function VisitEditorScreen(): ReactElement {
-  const { shrineId, visitId } = useLocalSearchParams<Params>();
+  const { shrineId, visitId, undated } = useLocalSearchParams<Params>();
   // A link can change the parameters of an editor that is already open.
-  return <VisitLoader key={`${shrineId}/${visitId}`} shrineId={shrineId} visitId={visitId} />;
+  return (
+    <VisitLoader key={`${shrineId}/${visitId}/${undated}`} shrineId={shrineId} visitId={visitId} undated={undated} />
+  );
 }
 
-function VisitLoader({ shrineId = '', visitId }: Params): ReactElement {
+function VisitLoader({ shrineId = '', visitId, undated }: Params): ReactElement {
   // Read once, so that a deletion here or on another device does not replace the open form.
   const [visit] = useState(useNotebook((notebook) => notebook.visits.get(visitId ?? '')));
   const shrine = findShrine(shrineId);
@@ -21,5 +23,5 @@ function VisitLoader({ shrineId = '', visitId }: Params): ReactElement {
   if (visitId !== undefined && (visit?.shrineId !== shrineId || visit.deleted)) {
     return <NotFoundScreen title="参拝日が見つかりません" />;
   }
-  return <VisitEditor shrine={shrine} visit={visit} />;
+  return <VisitEditor shrine={shrine} visit={visit} startsUndated={undated === 'true'} />;
 }

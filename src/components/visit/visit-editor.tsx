@@ -32,16 +32,19 @@ function restoreVisit(visit: Visit, saveChanges: ReturnType<typeof useSaveChange
   if (message !== undefined) showToast(message, { label: '再試行', onPress: () => restoreVisit(visit, saveChanges) });
 }
 
-/** Without `visit` it adds a visit, dated today until the user changes it. */
-export function VisitEditor({ shrine, visit }: { shrine: Shrine; visit?: Visit }): ReactElement {
+type Props = { shrine: Shrine; visit?: Visit; startsUndated: boolean };
+
+/** Without `visit` it adds a visit, which starts dated today unless `startsUndated` is true. */
+export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactElement {
   const { createUuid } = useServices();
   const saveChanges = useSaveChanges();
   const today = useToday();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
+  const newVisitDate = startsUndated ? undefined : today;
   const { control, handleSubmit } = useForm<VisitFormValues>({
-    defaultValues: { dateText: formatDateInput(visit ? visit.date : today), note: visit?.note ?? '' },
+    defaultValues: { dateText: formatDateInput(visit ? visit.date : newVisitDate), note: visit?.note ?? '' },
     resolver: yupResolver(createVisitFormSchema(today)),
   });
   const { isDirty } = useFormState({ control });
