@@ -14,8 +14,12 @@ export type DateInputResult = { date?: string; refusal?: DateRefusal };
 
 const DAYS_AGO = new Map([
   ['今日', 0],
+  ['きょう', 0],
   ['本日', 0],
   ['昨日', 1],
+  ['きのう', 1],
+  ['一昨日', 2],
+  ['おととい', 2],
 ]);
 
 const ERA_READINGS: Record<string, string> = {
@@ -28,11 +32,15 @@ const ERA_READINGS: Record<string, string> = {
 const IMPERIAL_CALENDAR_NAME = '皇紀';
 const IMPERIAL_YEAR_OFFSET = 660;
 
-const WEEKDAY_SUFFIX = /\(\s*([日月火水木金土]?)(?:曜日?)?[・/]?(?:祝日?)?\s*\)$|([日月火水木金土])曜日?$/;
+const WORSHIP_SUFFIX = /\s*[参奉登]拝$/;
+const WEEKDAY_SUFFIX =
+  /\(\s*(?:祝日?[・/])?([日月火水木金土]?)(?:曜日?)?[・/]?(?:祝日?)?\s*\)$|([日月火水木金土])曜日?$/;
 const SEPARATED_DATE = /^(\D*)(\d{1,4})(?:年|[年-](\d{1,2})(?:月|[月-](\d{1,2})日?)?)?$/;
 // Six digits without an era are not read: 201105 could be 2011-05 or 2020-11-05.
 const COMPACT_DATE = /^(\D*)(\d{4}|\d{2})(\d{2})(\d{2})$/;
 const DATE_WITHOUT_YEAR = /^(0?[1-9]|1[0-2])(月|[月-]\d{1,2}日?)$/;
+// 1103 is far more likely November 3 than the year 1103, which can be written 1103年.
+const COMPACT_DATE_WITHOUT_YEAR = /^(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])$/;
 
 function createRefusal(cause: RefusalCause, message: string): DateInputResult {
   return { refusal: { cause, message } };
@@ -66,8 +74,9 @@ function parseYear(prefix: string, digits: string): DateInputResult {
 }
 
 function parseNotation(notation: string): DateInputResult {
-  if (DATE_WITHOUT_YEAR.test(notation))
+  if (DATE_WITHOUT_YEAR.test(notation) || COMPACT_DATE_WITHOUT_YEAR.test(notation)) {
     return createRefusal('missingYear', '年がありません。\n年から入力してください。');
+  }
   const match = SEPARATED_DATE.exec(notation) ?? COMPACT_DATE.exec(notation);
   if (!match) return UNREADABLE;
   const [, prefix = '', yearDigits = '', month, day] = match;
@@ -99,11 +108,12 @@ export function parseDateInput(text: string, today: string): DateInputResult {
   const trimmedText = foldDateCharacters(text).trim();
   if (trimmedText === '') return {};
 
-  const daysAgo = DAYS_AGO.get(trimmedText);
+  const dateText = trimmedText.replace(WORSHIP_SUFFIX, '');
+  const daysAgo = DAYS_AGO.get(dateText);
   if (daysAgo !== undefined) return { date: dayjs(today).subtract(daysAgo, 'day').format('YYYY-MM-DD') };
 
-  const [, bracketedWeekday, plainWeekday] = WEEKDAY_SUFFIX.exec(trimmedText) ?? [];
-  const { date, refusal } = parseNotation(normalizeDateNotation(trimmedText.replace(WEEKDAY_SUFFIX, '')));
+  const [, bracketedWeekday, plainWeekday] = WEEKDAY_SUFFIX.exec(dateText) ?? [];
+  const { date, refusal } = parseNotation(normalizeDateNotation(dateText.replace(WEEKDAY_SUFFIX, '')));
   return date === undefined ? { refusal } : validateDate(date, bracketedWeekday ?? plainWeekday, today);
 }
 

@@ -40,6 +40,8 @@ const LIGATURES: Record<string, string> = {
 };
 
 const WORD_REPLACEMENTS: Replacement[] = [
+  // 西暦 marks bare digits as a year.
+  [/(西暦\s*\d{4})$/, '$1年'],
   // 参拝 is removed before 参 is read as a digit.
   [/西暦|参拝日?:?|奉拝|登拝/g, ''],
   ...MONTH_NAMES.map((names, index): Replacement => [new RegExp(names), `${index + 1}月`]),
