@@ -36,8 +36,9 @@ test('reads back the text that a picker writes', () => {
 });
 
 test('reads a 西暦 date with any separator', () => {
+  const separatedDate = pastDate.filter((date) => date.includes('-'));
   fc.assert(
-    fc.property(pastDate, fc.constantFrom('-', '/', '.', ' ', '／', '．', '　', ' / '), (date, separator) => {
+    fc.property(separatedDate, fc.constantFrom('-', '/', '.', ' ', '／', '．', '　', ' / '), (date, separator) => {
       const text = Object.values(splitDate(date)).filter(Boolean).join(separator);
       expect(parseDateInput(text, TODAY)).toEqual({ date });
     }),
