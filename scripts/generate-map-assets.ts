@@ -6,7 +6,7 @@ import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import clamp from 'lodash-es/clamp';
 import type { LatLng } from '@/lib/catalog-types';
-import { projectPosition, type Point } from '@/lib/map-camera';
+import { projectPosition, type ScreenPoint } from '@/lib/map-camera';
 import { PIN_DIAMETERS, type PinSize } from '@/lib/pin-layout';
 import { drawPin, PIN_APPEARANCES, type PinKind } from '@/services/map/pin-drawing';
 import { PALETTES } from '@/tamagui.config';
@@ -16,11 +16,11 @@ const PIN_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'pins');
 const PIXEL_RATIOS = [1, 2, 3];
 const SVG_DPI = 72;
 
-type Bounds = { west: number; east: number; south: number; north: number };
+type CoordinateRange = { west: number; east: number; south: number; north: number };
 
-const CLIP_BOUNDS: Bounds = { west: 104, east: 166, south: 8, north: 58 };
+const CLIP_RANGE: CoordinateRange = { west: 104, east: 166, south: 8, north: 58 };
 /** Japan, from the Sakishima Islands to Hokkaido. Other coasts appear only at the national scale. */
-const DETAIL_BOUNDS: Bounds[] = [
+const DETAIL_RANGES: CoordinateRange[] = [
   { west: 122.8, east: 132, south: 24, north: 32 },
   { west: 128.4, east: 143, south: 30, north: 35.6 },
   { west: 132, east: 149, south: 35.6, north: 45.7 },
@@ -32,7 +32,7 @@ const PATH_SCALE = 500;
 const DETAILED_SEGMENT_LENGTH = 2;
 const COARSE_SEGMENT_LENGTH = 60;
 
-function isWithinBounds({ lat, lng }: LatLng, { west, east, south, north }: Bounds): boolean {
+function isWithinRange({ lat, lng }: LatLng, { west, east, south, north }: CoordinateRange): boolean {
   return lng > west && lng < east && lat > south && lat < north;
 }
 
@@ -42,17 +42,17 @@ async function readLandRings(): Promise<LatLng[][]> {
   return feature(topology, topology.objects.land)
     .features.flatMap(({ geometry }) => (geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : []))
     .map((ring) => ring.map(([lng = 0, lat = 0]) => ({ lat, lng })))
-    .filter((ring) => ring.some((position) => isWithinBounds(position, CLIP_BOUNDS)));
+    .filter((ring) => ring.some((position) => isWithinRange(position, CLIP_RANGE)));
 }
 
-/** Clamps `ring` to `CLIP_BOUNDS`, projects it to whole path units, and drops points that are close together. */
-function simplifyRing(ring: LatLng[]): Point[] {
-  const { west, east, south, north } = CLIP_BOUNDS;
-  const points: Point[] = [];
+/** Clamps `ring` to `CLIP_RANGE`, projects it to whole path units, and drops points that are close together. */
+function simplifyRing(ring: LatLng[]): ScreenPoint[] {
+  const { west, east, south, north } = CLIP_RANGE;
+  const points: ScreenPoint[] = [];
   for (const position of ring) {
     const clampedPosition = { lat: clamp(position.lat, south, north), lng: clamp(position.lng, west, east) };
     const { x, y } = projectPosition(clampedPosition, PATH_SCALE);
-    const isDetailed = DETAIL_BOUNDS.some((bounds) => isWithinBounds(position, bounds));
+    const isDetailed = DETAIL_RANGES.some((range) => isWithinRange(position, range));
     const previous = points.at(-1);
     const segmentLength = previous ? Math.hypot(x - previous.x, y - previous.y) : Infinity;
     if (segmentLength >= (isDetailed ? DETAILED_SEGMENT_LENGTH : COARSE_SEGMENT_LENGTH)) {
@@ -63,7 +63,7 @@ function simplifyRing(ring: LatLng[]): Point[] {
 }
 
 /** Returns a closed subpath. After `M` and the first point, each pair is relative to the previous point. */
-function formatSubpath(points: Point[]): string {
+function formatSubpath(points: ScreenPoint[]): string {
   const [start, ...offsets] = points.map(({ x, y }, index) => {
     const previous = points[index - 1] ?? { x: 0, y: 0 };
     return `${x - previous.x} ${y - previous.y}`;

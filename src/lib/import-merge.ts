@@ -5,7 +5,7 @@ import { FLAGS, getNextTimestamp, type RowBatch, type ShrineRecord, type Visit }
 export type ImportChanges = Pick<RowBatch, 'records' | 'visits'>;
 
 /** Returns `local` with the flags that are on in `imported` turned on, or undefined when all of them are on. */
-function mergeRecord(local: ShrineRecord, imported: ExportedRecord): ShrineRecord | undefined {
+function addImportedFlags(local: ShrineRecord, imported: ExportedRecord): ShrineRecord | undefined {
   const importedFlags = { ...imported, visited: imported.visited || imported.seal };
   const addedFlags = FLAGS.filter((flag) => importedFlags[flag] && !local[flag]);
   if (addedFlags.length === 0) return undefined;
@@ -25,7 +25,7 @@ function mergeRecord(local: ShrineRecord, imported: ExportedRecord): ShrineRecor
 }
 
 /** Returns the visit to store, or undefined when `local` stays. */
-function mergeVisit(local: Visit | undefined, imported: Visit): Visit | undefined {
+function selectImportedVisit(local: Visit | undefined, imported: Visit): Visit | undefined {
   if (imported.deleted) return undefined;
   if (local?.deleted) {
     return { ...imported, updatedAt: getNextTimestamp(local.updatedAt, Date.parse(imported.updatedAt)) };
@@ -40,13 +40,13 @@ function mergeVisit(local: Visit | undefined, imported: Visit): Visit | undefine
 export function buildImportChanges(notebook: Notebook, rows: ExportedRows): ImportChanges {
   const records = new Map<string, ShrineRecord>();
   for (const imported of rows.records) {
-    const merged = mergeRecord(records.get(imported.shrineId) ?? getRecord(notebook, imported.shrineId), imported);
+    const merged = addImportedFlags(records.get(imported.shrineId) ?? getRecord(notebook, imported.shrineId), imported);
     if (merged) records.set(merged.shrineId, merged);
   }
   const visits = new Map<string, Visit>();
   for (const imported of rows.visits) {
-    const merged = mergeVisit(visits.get(imported.id) ?? notebook.visits.get(imported.id), imported);
-    if (merged) visits.set(merged.id, merged);
+    const selected = selectImportedVisit(visits.get(imported.id) ?? notebook.visits.get(imported.id), imported);
+    if (selected) visits.set(selected.id, selected);
   }
   return { records: [...records.values()], visits: [...visits.values()] };
 }

@@ -1,9 +1,9 @@
-import type { Point, Size } from './map-camera';
+import type { ScreenPoint, Size } from './map-camera';
 
-export type Rectangle = Point & Size;
+export type Rectangle = ScreenPoint & Size;
 
 /** A pin to name. `x` and `y` are its centre. */
-export type LabelAnchor = Point & { id: string; text: string; radius: number };
+export type LabelAnchor = ScreenPoint & { id: string; text: string; radius: number };
 
 export type Label = Rectangle & { id: string; text: string };
 

@@ -1,6 +1,6 @@
 import type { LatLng } from './catalog-types';
 
-export type Point = { x: number; y: number };
+export type ScreenPoint = { x: number; y: number };
 export type Size = { width: number; height: number };
 export type Insets = { top: number; right: number; bottom: number; left: number };
 
@@ -10,25 +10,25 @@ export type Camera = { center: LatLng; scale: number };
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns Web Mercator coordinates at `scale` points per degree of longitude. `y` grows southward. */
-export function projectPosition({ lat, lng }: LatLng, scale: number): Point {
+export function projectPosition({ lat, lng }: LatLng, scale: number): ScreenPoint {
   const mercatorLat = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
   return { x: lng * scale, y: -mercatorLat * scale };
 }
 
 /** The inverse of `projectPosition`. */
-export function unprojectPoint({ x, y }: Point, scale: number): LatLng {
+export function unprojectPoint({ x, y }: ScreenPoint, scale: number): LatLng {
   return { lat: Math.atan(Math.sinh((-y / scale) * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE, lng: x / scale };
 }
 
 /** Returns where `position` appears, measured from the top left corner of `viewport`. */
-export function getViewportPoint(position: LatLng, camera: Camera, viewport: Size): Point {
+export function getViewportPoint(position: LatLng, camera: Camera, viewport: Size): ScreenPoint {
   const point = projectPosition(position, camera.scale);
   const center = projectPosition(camera.center, camera.scale);
   return { x: point.x - center.x + viewport.width / 2, y: point.y - center.y + viewport.height / 2 };
 }
 
 /** Returns the camera that shows the image of `camera` scaled by `factor` about its centre, then moved by `offset`. */
-export function transformCamera(camera: Camera, offset: Point, factor: number): Camera {
+export function transformCamera(camera: Camera, offset: ScreenPoint, factor: number): Camera {
   const scale = camera.scale * factor;
   const center = projectPosition(camera.center, scale);
   return { center: unprojectPoint({ x: center.x - offset.x, y: center.y - offset.y }, scale), scale };

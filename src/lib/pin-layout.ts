@@ -1,5 +1,5 @@
 import type { LatLng } from './catalog-types';
-import { projectPosition, unprojectPoint, type Point } from './map-camera';
+import { projectPosition, unprojectPoint, type ScreenPoint } from './map-camera';
 
 export type PinSize = 'small' | 'medium' | 'large';
 
@@ -53,7 +53,7 @@ function getPinSize(scale: number): PinSize {
 }
 
 /** Moves each pair of `points` that is closer than `spacing` apart, in place. Returns the largest overlap found. */
-function separatePoints(points: readonly Point[], spacing: number): number {
+function separatePoints(points: readonly ScreenPoint[], spacing: number): number {
   let largestOverlap = 0;
   const sortedPoints = [...points].sort((first, second) => first.x - second.x);
   sortedPoints.forEach((point, index) => {
@@ -75,10 +75,10 @@ function separatePoints(points: readonly Point[], spacing: number): number {
   return largestOverlap;
 }
 
-function measureClearance(point: Point, points: readonly Point[]): number {
+function measureClearance(point: ScreenPoint, points: readonly ScreenPoint[]): number {
   return Math.min(...points.map((other) => (other === point ? Infinity : measureDistance(point, other))));
 }
 
-function measureDistance(first: Point, second: Point): number {
+function measureDistance(first: ScreenPoint, second: ScreenPoint): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }

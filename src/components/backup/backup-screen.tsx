@@ -11,7 +11,7 @@ import { useSyncState } from '@/hooks/use-sync-state';
 import type { Provider } from '@/services/backup/identity';
 import { SignedInRows, SignedOutRows } from './account-rows';
 import { BackupFacts } from './backup-facts';
-import { StatusCard } from './status-card';
+import { SyncStatusCard } from './sync-status-card';
 
 // The server holds no platform token, so only the user can withdraw the app's access.
 const REVOCATION_STEPS: Record<Provider, string> = {
@@ -38,7 +38,7 @@ export function BackupScreen(): ReactElement {
           message={REVOCATION_STEPS[provider]}
         />
       )}
-      <StatusCard>
+      <SyncStatusCard>
         {isSignedIn && (
           <>
             <Divider />
@@ -51,7 +51,7 @@ export function BackupScreen(): ReactElement {
             />
           </>
         )}
-      </StatusCard>
+      </SyncStatusCard>
       {provider && <BackupFacts provider={provider} />}
       {isSignedIn && <SignedInRows onBackupDeleted={() => setWasBackupDeleted(true)} />}
       {!isSignedIn && !hasAccountConflict && <SignedOutRows />}

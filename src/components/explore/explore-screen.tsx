@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { SearchLink } from '@/components/search/search-link';
 import { RoundButton } from '@/components/ui/round-button';
 import { CONTENT_COLUMN_STYLE, ScreenScrollView, TopSafeArea } from '@/components/ui/screen-layout';
-import { Archipelago } from './archipelago';
+import { RegionTileGrid } from './region-tile-grid';
 import { WantedSection } from './wanted-section';
 
 export function ExploreScreen(): ReactElement {
@@ -17,7 +17,7 @@ export function ExploreScreen(): ReactElement {
       </XStack>
       <ScreenScrollView hasTabBar>
         <YStack gap={10}>
-          <Archipelago />
+          <RegionTileGrid />
           <WantedSection />
         </YStack>
       </ScreenScrollView>

@@ -21,7 +21,7 @@ type Props = { region: Region; cellSize: number };
 export function RegionTile({ region, cellSize }: Props): ReactElement {
   const palette = usePalette();
   const progress = useProgress(getRegionShrines(region.id));
-  const isSolid = isComplete(progress);
+  const isRegionComplete = isComplete(progress);
   const width = region.tileColSpan * cellSize - TILE_GAP;
   const height = region.tileRowSpan * cellSize - TILE_GAP;
   const fillHeight = (height * progress.visited) / progress.total;
@@ -45,7 +45,7 @@ export function RegionTile({ region, cellSize }: Props): ReactElement {
             y={height - fillHeight}
             width={width}
             height={fillHeight}
-            fill={isSolid ? palette.visited : palette.visitedTint}
+            fill={isRegionComplete ? palette.visited : palette.visitedTint}
             clipPath={`url(#${clipId})`}
           />
         </Svg>
@@ -54,7 +54,7 @@ export function RegionTile({ region, cellSize }: Props): ReactElement {
         <CappedText
           fontFamily="$mincho"
           lineHeight={20}
-          color={isSolid ? '$onFilled' : '$textPrimary'}
+          color={isRegionComplete ? '$onFilled' : '$textPrimary'}
           maxFontScale={MAX_FONT_SCALE}
         >
           {region.nameJa}
@@ -62,7 +62,7 @@ export function RegionTile({ region, cellSize }: Props): ReactElement {
         <CappedText
           size="metadata"
           lineHeight={16}
-          color={isSolid ? '$onFilled' : '$textSecondary'}
+          color={isRegionComplete ? '$onFilled' : '$textSecondary'}
           maxFontScale={MAX_FONT_SCALE}
         >
           <CappedText
@@ -70,7 +70,7 @@ export function RegionTile({ region, cellSize }: Props): ReactElement {
             lineHeight={16}
             maxFontScale={MAX_FONT_SCALE}
             bold
-            color={isSolid ? '$onFilled' : '$visited'}
+            color={isRegionComplete ? '$onFilled' : '$visited'}
           >
             {progress.visited}
           </CappedText>

@@ -18,14 +18,7 @@ export function CompletionCard(): ReactElement {
       <YStack gap={16} py={20} rounded={11} borderWidth={1} borderColor="$accent">
         <YStack items="center" gap={4} px="$cardPadding">
           <XStack items="center" gap={18}>
-            <MinchoText
-              role="heading"
-
-              fontSize={56}
-              lineHeight={76}
-              letterSpacing={6}
-              allowFontScaling={false}
-            >
+            <MinchoText role="heading" fontSize={56} lineHeight={76} letterSpacing={6} allowFontScaling={false}>
               満願
             </MinchoText>
             <YStack rotate="-4deg">
@@ -40,8 +33,8 @@ export function CompletionCard(): ReactElement {
           <>
             <Divider />
             <XStack px={4}>
-              <Milestone label="最初の参拝" date={dateRange.first} />
-              <Milestone label="最後の参拝" date={dateRange.last} />
+              <LabeledDate label="最初の参拝" date={dateRange.first} />
+              <LabeledDate label="最後の参拝" date={dateRange.last} />
             </XStack>
           </>
         )}
@@ -50,7 +43,7 @@ export function CompletionCard(): ReactElement {
   );
 }
 
-function Milestone({ label, date }: { label: string; date: string }): ReactElement {
+function LabeledDate({ label, date }: { label: string; date: string }): ReactElement {
   return (
     <YStack flex={1} items="center">
       <BodyText size="metadata" color="$accent" bold>

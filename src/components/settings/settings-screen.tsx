@@ -20,7 +20,7 @@ export function SettingsScreen(): ReactElement {
     <TopSafeArea>
       <ScreenTitle title="設定" />
       <ScreenScrollView hasTabBar>
-        <SyncStatusCard />
+        <SyncStatusCard onPress={() => router.push('/backup')} />
         <Section title="データ">
           <GroupedList>
             <GroupedRow icon={Share} title="記録を書き出す" value="JSON" onPress={() => router.push('/export')} />

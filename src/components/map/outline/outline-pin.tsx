@@ -5,7 +5,7 @@ import type { ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/hooks/use-palette';
-import type { Point } from '@/lib/map-camera';
+import type { ScreenPoint } from '@/lib/map-camera';
 import { PIN_DIAMETERS } from '@/lib/pin-layout';
 import type { MapPin } from '@/services/map/map-service';
 import { drawPin } from '@/services/map/pin-drawing';
@@ -14,7 +14,7 @@ import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 const POSITION_HALO_SIZE = 36;
 const POSITION_DOT_SIZE = 16;
 
-function createSquareStyle({ x, y }: Point, size: number): ViewStyle {
+function createSquareStyle({ x, y }: ScreenPoint, size: number): ViewStyle {
   return {
     position: 'absolute',
     left: x - size / 2,
@@ -28,7 +28,7 @@ function createSquareStyle({ x, y }: Point, size: number): ViewStyle {
   };
 }
 
-type Props = Point & { pin: MapPin; onPress?: (pinId: string) => void };
+type Props = ScreenPoint & { pin: MapPin; onPress?: (pinId: string) => void };
 
 export function OutlinePin({ pin, x, y, onPress }: Props): ReactElement {
   const diameter = PIN_DIAMETERS[pin.size];
@@ -47,7 +47,7 @@ export function OutlinePin({ pin, x, y, onPress }: Props): ReactElement {
   );
 }
 
-export function PositionDot(point: Point): ReactElement {
+export function PositionDot(point: ScreenPoint): ReactElement {
   return (
     <View
       accessible

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MinchoText } from '@/components/ui/text';
 import { usePalette } from '@/hooks/use-palette';
 import { isInside, LABEL_FONT_SIZE, layOutLabels, type Label, type Rectangle } from '@/lib/label-layout';
-import { getViewportPoint, type Camera, type Point, type Size } from '@/lib/map-camera';
+import { getViewportPoint, type Camera, type ScreenPoint, type Size } from '@/lib/map-camera';
 import { PIN_DIAMETERS } from '@/lib/pin-layout';
 import type { MapViewProps } from '@/services/map/map-service';
 import { Coastline } from './coastline';
@@ -51,7 +51,7 @@ function expandViewport({ width, height }: Size, margin: number): Rectangle {
   return { x: -margin, y: -margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
-function isWithinViewport({ x, y }: Point, viewport: Size, margin: number): boolean {
+function isWithinViewport({ x, y }: ScreenPoint, viewport: Size, margin: number): boolean {
   return isInside({ x, y, width: 0, height: 0 }, expandViewport(viewport, margin));
 }
 

@@ -23,7 +23,7 @@ const GRID_WIDTH_LIMIT = 460;
 const TOTAL_MAX_FONT_SCALE = 1.15;
 
 /** The nine region tiles, with the national total and the link to the inner shrines in the sea around them. */
-export function Archipelago(): ReactElement {
+export function RegionTileGrid(): ReactElement {
   const gridWidth = Math.min(useContentWidth(), GRID_WIDTH_LIMIT);
   const cellSize = (gridWidth + TILE_GAP) / GRID_COLUMN_COUNT;
   return (
