@@ -6,15 +6,15 @@ import { useStores } from './use-app-context';
 
 type BuildChanges = (notebook: Notebook, nowMs: number) => Partial<RowBatch>;
 
-const LIMIT_MESSAGES: Record<LimitedTable, string> = {
-  records: `神社の記録は${NOTEBOOK_LIMITS.records}件まで保存できます。`,
-  visits: `参拝日は削除したものを含めて${NOTEBOOK_LIMITS.visits}件まで保存できます。`,
-  photos: `写真は${NOTEBOOK_LIMITS.photos}枚まで保存できます。`,
+const LIMIT_MESSAGES: Record<LimitedTable, (limit: string) => string> = {
+  records: (limit) => `神社の記録は${limit}件まで保存できます。`,
+  visits: (limit) => `参拝日は削除したものを含めて${limit}件まで保存できます。`,
+  photos: (limit) => `写真は${limit}枚まで保存できます。`,
 };
 
 export function describeSaveFailure(failure: SaveFailure): string {
   return failure.cause === 'limit'
-    ? LIMIT_MESSAGES[failure.table]
+    ? LIMIT_MESSAGES[failure.table](NOTEBOOK_LIMITS[failure.table].toLocaleString('ja-JP'))
     : '保存できませんでした。\n端末の空き容量を確認してください。';
 }
 

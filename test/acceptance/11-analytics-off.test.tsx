@@ -5,7 +5,7 @@ import { advanceTime, renderApp } from '../support/render-app';
 async function browseFiveScreens(press: (role: string, name: string | RegExp) => Promise<void>) {
   await press('tab', '記録');
   await press('tab', '探す');
-  await press('button', '奥宮・奥の院の一覧');
+  await press('button', '奥宮・聖地の一覧');
   await press('button', /^駒形神社/);
   await press('link', '駒形神社を開く');
   await advanceTime(ANALYTICS_BATCH_DELAY_MS);

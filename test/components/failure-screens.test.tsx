@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { describeSaveFailure } from '@/hooks/use-save-changes';
 import { NOTEBOOK_KEY } from '@/store/notebook-store';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
 test.each([
   ['/missing', 'ページが見つかりません'],
-  ['/shrines/missing', '神社が見つかりません'],
-  ['/inner-shrines/missing', '奥宮の記事が見つかりません'],
+  ['/shrines/missing', '一の宮が見つかりません'],
+  ['/inner-shrines/missing', '奥宮・聖地が見つかりません'],
 ])('%s shows 「%s」', async (url, expected) => {
   await renderApp(url);
 
@@ -29,6 +30,10 @@ test('a failed write is shown and leaves the toggle off', async () => {
 
   expect(await screen.findByText(/^保存できませんでした/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: '御朱印' })).not.toBeChecked();
+});
+
+test('a limit is written with a thousands separator', () => {
+  expect(describeSaveFailure({ cause: 'limit', table: 'visits' })).toContain('25,000件');
 });
 
 describe('unreadable stored data', () => {
@@ -80,7 +85,7 @@ describe('a render error', () => {
     const { press, DatePicker } = await crashVisitEditor();
     DatePicker.mockReturnValue(null as never);
 
-    await press('button', 'もう一度開く');
+    await press('button', 'もう一度試す');
 
     expect(screen.queryByText('画面を表示できませんでした')).not.toBeOnTheScreen();
   });

@@ -77,7 +77,7 @@ test.each(['満願', '2011年1月1日', '2025年12月28日'])('109/109 shows %s'
 test('探す links to the whole 行きたい list', async () => {
   const { press } = await renderInProgress('/');
 
-  await press('button', '行きたい一の宮をすべて見る');
+  await press('button', '行きたい一の宮をすべて表示');
 
   expect(await screen.findAllByRole('button', { name: /、行きたい$/ })).toHaveLength(6);
 });

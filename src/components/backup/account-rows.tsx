@@ -31,7 +31,7 @@ export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void 
     });
     if (!isConfirmed) return;
     const failure = await signOut();
-    showToast(failure ? describeSyncFailure(failure) : 'サインアウトしました。');
+    showToast(failure ? describeSyncFailure(failure) : 'サインアウトしました');
   }
 
   async function confirmDeletion(): Promise<void> {

@@ -21,6 +21,6 @@ export function useEraseNotebook(): () => Promise<void> {
     });
     if (!isConfirmed) return;
     const failure = eraseNotebook();
-    showToast(failure ? describeSyncFailure(failure) : 'この端末の記録を消しました。');
+    showToast(failure ? describeSyncFailure(failure) : 'この端末の記録を消しました');
   };
 }

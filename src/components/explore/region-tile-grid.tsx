@@ -85,7 +85,7 @@ function NationalTotal(): ReactElement {
 function InnerShrineLink(): ReactElement {
   return (
     <Touchable
-      label="奥宮・奥の院の一覧"
+      label="奥宮・聖地の一覧"
       style={{ position: 'absolute', right: 0, bottom: TILE_GAP }}
       onPress={() => router.push('/inner-shrines')}
     >
@@ -101,7 +101,7 @@ function InnerShrineLink(): ReactElement {
       >
         <Icon icon={Mountain} color="accent" size={18} />
         <CappedText fontFamily="$mincho" maxFontScale={1.5}>
-          奥宮・奥の院
+          奥宮・聖地
         </CappedText>
         <Icon icon={ChevronRight} color="unmarked" size={16} />
       </XStack>

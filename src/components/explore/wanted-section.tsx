@@ -31,9 +31,9 @@ export function WantedSection(): ReactElement {
   }
 
   const showAllLink = shrines.length > PREVIEW_ROW_COUNT && (
-    <Touchable label="行きたい一の宮をすべて見る" onPress={() => router.push('/wanted')}>
+    <Touchable label="行きたい一の宮をすべて表示" onPress={() => router.push('/wanted')}>
       <BodyText size="footnote" bold color="$accent" text="right">
-        すべて（{shrines.length}社）
+        すべて表示（{shrines.length}社）
       </BodyText>
     </Touchable>
   );

@@ -32,7 +32,7 @@ type SectionProps = { innerShrine: InnerShrine; parent: Shrine };
 export function InnerShrineScreen(): ReactElement {
   const innerShrine = findInnerShrine(useLocalSearchParams<{ innerShrineId: string }>().innerShrineId);
   const parent = innerShrine && findShrine(innerShrine.shrineId);
-  if (!innerShrine || !parent) return <NotFoundScreen title="奥宮の記事が見つかりません" />;
+  if (!innerShrine || !parent) return <NotFoundScreen title="奥宮・聖地が見つかりません" />;
   return (
     <ArticleScrollView title={innerShrine.nameJa}>
       <YStack gap="$cardGap">

@@ -8,7 +8,7 @@ export function InnerShrineSection({ shrineId }: { shrineId: string }): ReactEle
   const innerShrines = getInnerShrines(shrineId);
   if (innerShrines.length === 0) return null;
   return (
-    <Section title="奥宮・ゆかりの聖地">
+    <Section title="奥宮・聖地">
       <GroupedList>
         {innerShrines.map((innerShrine) => (
           <InnerShrineRow key={innerShrine.id} innerShrine={innerShrine} />

@@ -35,7 +35,7 @@ const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'inva
   },
 };
 
-const TABLE_LABELS = { records: '神社の記録', visits: '参拝の記録' };
+const TABLE_LABELS = { records: '神社の記録', visits: '参拝日' };
 const KEY_LABELS = { ...TABLE_LABELS, schema: '形式の番号' };
 
 const FIELD_PROBLEMS: Record<ImportedField, string> = {
@@ -45,8 +45,8 @@ const FIELD_PROBLEMS: Record<ImportedField, string> = {
   seal: '御朱印（seal）がtrueでもfalseでもありません',
   wanted: '行きたい（wanted）がtrueでもfalseでもありません',
   deleted: '削除の印（deleted）がtrueでもfalseでもありません',
-  date: `参拝日（date）が、${EARLIEST_YEAR}年から今日までの「2019-05-03」の形の日付ではありません`,
-  precision: '日付の細かさ（precision）が参拝日と合いません',
+  date: `日付（date）が、${EARLIEST_YEAR}年から今日までの「2019-05-03」の形の日付ではありません`,
+  precision: '日付の詳しさ（precision）が日付と合いません',
   note: `メモ（note）が${NOTE_LENGTH_LIMIT}文字以内の文章ではありません`,
   createdAt: '作成日時（createdAt）が正しくありません',
   updatedAt: '更新日時（updatedAt）が正しくありません',

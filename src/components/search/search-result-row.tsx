@@ -18,7 +18,7 @@ const FIELD_LABELS: Record<SearchFieldName, string> = {
   region: '地方',
   deity: '祭神',
   mountain: '山',
-  innerShrine: '奥宮など',
+  innerShrine: '奥宮・聖地',
   designation: '区分',
 };
 

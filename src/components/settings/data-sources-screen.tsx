@@ -47,7 +47,7 @@ export function DataSourcesScreen(): ReactElement {
       <Section title="収録内容">
         <GroupedList>
           <GroupedRow title="行き方の案内" value={`${verifiedCount}社`} />
-          <GroupedRow title="奥宮・ゆかりの聖地" value={`${INNER_SHRINES.length}か所`} />
+          <GroupedRow title="奥宮・聖地" value={`${INNER_SHRINES.length}か所`} />
           <GroupedRow title="出典" value={`${SOURCES.length}件`} />
           <GroupedRow title="データの版" value={dataVersion} />
         </GroupedList>

@@ -14,7 +14,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
       title="画面を表示できませんでした"
       message="保存済みの記録はそのまま残っています。"
     >
-      <TextButton label="もう一度開く" onPress={() => void retry()} />
+      <TextButton label="もう一度試す" onPress={() => void retry()} />
     </FailureLayout>
   );
 }

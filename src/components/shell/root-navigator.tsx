@@ -61,7 +61,7 @@ function ScreenStack(): ReactElement {
       <Stack.Screen name="regions/[regionId]" options={MAP_SCREEN_OPTIONS} />
       <Stack.Screen name="visit" options={{ headerShown: false, presentation: 'modal' }} />
       <Stack.Screen name="photos" options={{ headerShown: false, animation: 'fade' }} />
-      <Stack.Screen name="inner-shrines/index" options={{ title: '奥宮・奥の院' }} />
+      <Stack.Screen name="inner-shrines/index" options={{ title: '奥宮・聖地' }} />
       <Stack.Screen name="wanted" options={{ title: '行きたい' }} />
       <Stack.Screen name="bulk-entry" options={{ title: 'まとめて入力' }} />
       <Stack.Screen name="backup" options={{ title: 'バックアップ' }} />

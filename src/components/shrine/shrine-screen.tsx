@@ -21,7 +21,7 @@ import { SourceSection } from './source-section';
 
 export function ShrineScreen(): ReactElement {
   const shrine = findShrine(useLocalSearchParams<{ shrineId: string }>().shrineId);
-  if (!shrine) return <NotFoundScreen title="神社が見つかりません" />;
+  if (!shrine) return <NotFoundScreen title="一の宮が見つかりません" />;
   return (
     <ArticleScrollView title={shrine.nameJa}>
       <YStack gap={16}>

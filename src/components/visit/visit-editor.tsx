@@ -29,7 +29,8 @@ import { VisitNoteField } from './visit-note-field';
 
 function restoreVisit(visit: Visit, saveChanges: ReturnType<typeof useSaveChanges>): void {
   const message = saveChanges((notebook, nowMs) => ({ visits: [buildVisit(notebook, visit, nowMs)] }));
-  if (message !== undefined) showToast(message, { label: '再試行', onPress: () => restoreVisit(visit, saveChanges) });
+  if (message !== undefined)
+    showToast(message, { label: 'もう一度試す', onPress: () => restoreVisit(visit, saveChanges) });
 }
 
 type Props = { shrine: Shrine; visit?: Visit; startsUndated: boolean };
