@@ -4,6 +4,7 @@ import type { Precision, Visit } from './rows';
 /** A visit date is a zero-padded string in the proleptic Gregorian calendar, never an instant. */
 
 export const EARLIEST_YEAR = 600;
+export const UNDATED_LABEL = '日付未設定';
 
 export type DateParts = { year: number; month?: number; day?: number };
 
@@ -46,6 +47,10 @@ export function isFutureDate(date: string, today: string): boolean {
 /** Formats as 2019年, 2019年5月 or 2019年5月3日. */
 export function formatDate(date: string): string {
   return `${splitDate(date).year}年${formatMonthAndDay(date)}`;
+}
+
+export function formatVisitDate(date: string | undefined): string {
+  return date === undefined ? UNDATED_LABEL : formatDate(date);
 }
 
 /** Formats as 5月3日 or 5月; empty for a date of year precision. */

@@ -8,6 +8,7 @@ import {
 } from 'expo-image-picker';
 import attempt from 'lodash-es/attempt';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX } from '@/lib/photo-limits';
+import { hasErrorCode } from './error-code';
 import type { JpegBytes } from './photo-files';
 
 /**
@@ -59,18 +60,14 @@ async function reencodeAssets(result: ImagePickerResult): Promise<JpegBytes[]> {
   }
 }
 
-// Below Android 10, launchCameraAsync also requests the storage permission, and rejects when that is denied.
-function isPermissionError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
-}
-
 export const nativePhotoPicker: PhotoPicker = {
   async takePhoto() {
     if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
     try {
       return await reencodeAssets(await launchCameraAsync({ mediaTypes: 'images' }));
     } catch (error) {
-      if (isPermissionError(error)) return 'denied';
+      // Below Android 10, launchCameraAsync also requests the storage permission, and rejects when that is denied.
+      if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
       throw error;
     }
   },

@@ -184,7 +184,7 @@ test('a long list of visits expands on request', async () => {
   const getVisitRows = () => screen.getAllByRole('button', { name: /^\d{4}年/ });
   expect(getVisitRows()).toHaveLength(5);
 
-  await press('button', '8件すべてを表示');
+  await press('button', 'すべて表示（8件）');
 
   expect(getVisitRows()).toHaveLength(8);
 });

@@ -15,10 +15,3 @@ export function findDuplicates(values: readonly string[]) {
 export function isInJapan({ lat, lng }: LatLng) {
   return lat > 24 && lat < 46 && lng > 122 && lng < 146;
 }
-
-/** Uses the equirectangular approximation, which is sufficient below 100 km. */
-export function getDistanceKm(from: LatLng, to: LatLng) {
-  const KM_PER_DEGREE = 111.2;
-  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
-  return KM_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lng - from.lng) * longitudeScale);
-}

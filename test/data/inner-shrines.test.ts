@@ -1,6 +1,7 @@
 import { findShrine, INNER_SHRINES } from '@/lib/catalog';
 import type { InnerShrine } from '@/lib/catalog-types';
-import { findDuplicates, findIds, getDistanceKm, HIRAGANA_PATTERN } from './catalog-helpers';
+import { measureDistanceKm } from '@/lib/nearby-shrines';
+import { findDuplicates, findIds, HIRAGANA_PATTERN } from './catalog-helpers';
 
 // The farthest site, 白山奥宮, is 33 km from its parent.
 const MAX_PARENT_DISTANCE_KM = 40;
@@ -12,7 +13,9 @@ const MOUNTAIN_ROUTES = INNER_SHRINES.filter((site) => site.isMountainRoute);
 function listPositions(site: InnerShrine) {
   const parent = findShrine(site.shrineId);
   return [site, site.distantWorship].flatMap((position) =>
-    parent && position ? { isApproximate: position.isApproximate, distanceKm: getDistanceKm(parent, position) } : [],
+    parent && position
+      ? { isApproximate: position.isApproximate, distanceKm: measureDistanceKm(parent, position) }
+      : [],
   );
 }
 

@@ -5,7 +5,8 @@ import { MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { createFakeServer } from '../../dev/backup/fake-server';
 import type { Fault } from '../../dev/backup/fake-transport';
 import { createSampleUuid } from '../../dev/sample-notebooks';
-import { advanceTimers, createSignedInDevice, JPEG_BYTES, SHRINE_ID, type Device } from './sync-device';
+import { createJpegBytes } from '../fakes/photo-picker';
+import { advanceTimers, createSignedInDevice, SHRINE_ID, type Device } from './sync-device';
 
 const SEED = 20270111;
 const RUN_COUNT = Number(process.env.SYNC_PROPERTY_RUNS ?? 200);
@@ -67,7 +68,7 @@ async function createSimulation() {
   async function togglePhoto(device: Device, photoId: string) {
     if (addedPhotoIds.has(photoId)) return void edits.push(device.deletePhoto(photoId));
     addedPhotoIds.add(photoId);
-    await device.addPhoto(JPEG_BYTES, photoId);
+    await device.addPhoto(createJpegBytes(), photoId);
     edits.push({ records: [device.getRecord()] });
   }
 

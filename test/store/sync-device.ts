@@ -13,9 +13,9 @@ import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createFakeNetwork } from '../../dev/fakes/network';
 import { createFakePhotoFiles } from '../../dev/fakes/photo-files';
 import { createFakeStorage } from '../../dev/fakes/storage';
+import { createJpegBytes } from '../fakes/photo-picker';
 
 export const SHRINE_ID = 'hitachi-kashima';
-export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 /** Runs everything that is due within `durationMs`. The test must use fake timers. */
 export const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
@@ -79,7 +79,7 @@ export function createDevice(server = createFakeServer(), notebook?: Notebook) {
     saveVisit: (input: Partial<VisitInput> = {}) =>
       saveChanges((current, nowMs) => saveVisit(current, { id: randomUUID(), shrineId: SHRINE_ID, ...input }, nowMs)),
     deleteVisit: (visitId: string) => saveChanges((current, nowMs) => deleteVisit(current, visitId, nowMs)),
-    async addPhoto(bytes = JPEG_BYTES, photoId: string = randomUUID()) {
+    async addPhoto(bytes = createJpegBytes(), photoId: string = randomUUID()) {
       await app.photoFileStore.getState().saveFile(photoId, bytes);
       saveChanges((current, nowMs) => addPhotos(current, { shrineId: SHRINE_ID, photoIds: [photoId] }, nowMs));
       return photoId;

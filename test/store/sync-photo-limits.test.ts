@@ -1,5 +1,6 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
-import { advanceTimers, createDevicePair, createSignedInDevice, JPEG_BYTES, SHRINE_ID } from './sync-device';
+import { createJpegBytes } from '../fakes/photo-picker';
+import { advanceTimers, createDevicePair, createSignedInDevice, SHRINE_ID } from './sync-device';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -39,12 +40,12 @@ test('at the photo limit the record still syncs and no file is sent', async () =
 });
 
 describe.each([
-  ['is too large', Uint8Array.of(...JPEG_BYTES, 0)],
+  ['is too large', Uint8Array.of(...createJpegBytes(), 0)],
   ['is no JPEG', Uint8Array.of(0x89, 0x50)],
 ])('a file that %s', (_description, bytes) => {
   async function addInvalidPhoto() {
     const pair = await createDevicePair();
-    pair.server.limits.photoBytes = JPEG_BYTES.length;
+    pair.server.limits.photoBytes = createJpegBytes().length;
     const photoId = await pair.phone.addPhoto(bytes);
     await advanceTimers(MAX_RETRY_DELAY_MS);
     return { ...pair, photoId };

@@ -1,6 +1,7 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { createSampleUuid } from '../../dev/sample-notebooks';
-import { advanceTimers, createDevicePair, createSignedInDevice, JPEG_BYTES } from './sync-device';
+import { createJpegBytes } from '../fakes/photo-picker';
+import { advanceTimers, createDevicePair, createSignedInDevice } from './sync-device';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -12,7 +13,7 @@ test('a photo added offline reaches another device', async () => {
   phone.network.setOnline(true);
   await advanceTimers();
 
-  expect(tablet.photoFiles.files.get(photoId)).toEqual(JPEG_BYTES);
+  expect(tablet.photoFiles.files.get(photoId)).toEqual(createJpegBytes());
   expect(phone.getSyncState()).toMatchObject({ status: 'idle', pendingChanges: 0 });
 });
 
@@ -165,9 +166,9 @@ describe.each(['uploadPhoto', 'downloadPhoto'] as const)('a file whose %s always
           ? Promise.resolve({ failure: { cause: 'refused', status: 500 } })
           : handleRequest(token, requestedId, fileUri),
     });
-    await phone.addPhoto(JPEG_BYTES, brokenPhotoId);
+    await phone.addPhoto(createJpegBytes(), brokenPhotoId);
 
-    await phone.addPhoto(JPEG_BYTES, photoId);
+    await phone.addPhoto(createJpegBytes(), photoId);
     await advanceTimers(MAX_RETRY_DELAY_MS);
 
     expect([...tablet.photoFiles.files.keys()]).toEqual([photoId]);
@@ -183,5 +184,5 @@ test('after a server restore, a device that downloaded a photo uploads it again'
 
   await tablet.signIn();
 
-  expect((await createSignedInDevice(server)).photoFiles.files.get(photoId)).toEqual(JPEG_BYTES);
+  expect((await createSignedInDevice(server)).photoFiles.files.get(photoId)).toEqual(createJpegBytes());
 });

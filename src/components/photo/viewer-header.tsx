@@ -3,11 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { openShrine } from '@/components/shrine/open-shrine';
+import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
-import { BodyText, MinchoText } from '@/components/ui/text';
+import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Shrine } from '@/lib/catalog-types';
-import { formatProvinceAndPrefecture, splitNameIntoLines } from '@/lib/shrine-labels';
+import { formatProvinceAndPrefecture } from '@/lib/shrine-labels';
 import { VIEWER_BUTTON_SIZE, ViewerBar, ViewerButton } from './viewer-bar';
 
 type Props = { shrine: Shrine | undefined; onClose: () => void };
@@ -24,14 +25,7 @@ export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
           onPress={() => openShrine(shrine.id)}
         >
           <YStack items="center">
-            {/* A long name wraps between its parts, not inside one. */}
-            <XStack flexWrap="wrap" justify="center" columnGap={6}>
-              {splitNameIntoLines(shrine.nameJa).map((namePart) => (
-                <MinchoText key={namePart} shrink={1} size="rowTitle" text="center" color="$onPhotoBackdrop">
-                  {namePart}
-                </MinchoText>
-              ))}
-            </XStack>
+            <ShrineName isCentered name={shrine.nameJa} color="$onPhotoBackdrop" />
             <XStack items="center" gap={2} opacity={0.8}>
               <BodyText shrink={1} size="metadata" color="$onPhotoBackdrop">
                 {formatProvinceAndPrefecture(shrine)}

@@ -7,6 +7,7 @@ import { groupByRegion, REGIONS, SHRINES } from '@/lib/catalog';
 import type { Region, Shrine } from '@/lib/catalog-types';
 import { formatEraYear } from '@/lib/japanese-era';
 import { buildTimeline, type TimelineEntry, type TimelineGroup } from '@/lib/timeline';
+import { UNDATED_LABEL } from '@/lib/visit-date';
 import { RegionProgressRow } from './region-progress-row';
 import { SealBookHeading, SealBookRow, SEALS_PER_ROW } from './seal-book-row';
 import { TimelineRow } from './timeline-row';
@@ -29,7 +30,7 @@ const CONSTANT_GROUPS: Record<'regions' | 'sealBook', CardGroup<RecordsRow>[]> =
 };
 
 function createYearGroup({ year, entries }: TimelineGroup): CardGroup<RecordsRow> {
-  const title = year ? String(Number(year)) : '日付未設定';
+  const title = year ? String(Number(year)) : UNDATED_LABEL;
   return {
     key: title,
     heading: <ListHeading title={title} subtitle={year && formatEraYear(year)} detail={`${entries.length}件`} />,

@@ -13,7 +13,7 @@ import type { Shrine } from '@/lib/catalog-types';
 import { getShrineState } from '@/lib/flags';
 import type { Visit } from '@/lib/rows';
 import { formatProvinceAndPrefecture, formatProvinceStem } from '@/lib/shrine-labels';
-import { formatDate, formatMonthAndDay } from '@/lib/visit-date';
+import { formatMonthAndDay, formatVisitDate } from '@/lib/visit-date';
 
 type Props = { shrine: Shrine; visit?: Visit };
 
@@ -22,7 +22,7 @@ export function TimelineRow({ shrine, visit }: Props): ReactElement {
   const state = getShrineState(useShrineRecord(shrine.id));
   const { fontScale } = useWindowDimensions();
   const date = visit?.date;
-  const label = [shrine.nameJa, date ? formatDate(date) : '日付未設定', visit?.note].filter(Boolean).join('、');
+  const label = [shrine.nameJa, formatVisitDate(date), visit?.note].filter(Boolean).join('、');
   return (
     <Touchable
       label={label}

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { CERTAINTY_APPEARANCES } from '@/components/inner-shrine/certainty';
 import { Card, GroupedList } from '@/components/ui/card';
 import { FactRow } from '@/components/ui/fact-row';
 import { GroupedRow } from '@/components/ui/grouped-row';
@@ -19,12 +20,10 @@ const METHOD_PARAGRAPHS = [
   '資料の照合と、由緒の確からしさの判定にはAIを使っており、現地での確認はしていません。',
 ];
 
-const CERTAINTY_ROWS = [
-  { title: '定説', description: '記録や現状から確かめられること' },
-  { title: '有力', description: '確かめきれないものの、そう考えられていること' },
-  { title: '諸説あり', description: '資料によって説が分かれること' },
-  { title: '伝承', description: '社伝や言い伝えとして語られること' },
-];
+const CERTAINTY_ROWS = Object.values(CERTAINTY_APPEARANCES).map(({ label, description }) => ({
+  title: label,
+  description,
+}));
 
 const CREDIT_ROWS = [
   { title: '一の宮巡拝会', description: '全国の一の宮の一覧' },

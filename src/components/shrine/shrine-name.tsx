@@ -3,14 +3,19 @@ import type { ComponentProps, ReactElement } from 'react';
 import { MinchoText } from '@/components/ui/text';
 import { splitNameIntoLines } from '@/lib/shrine-labels';
 
-type Props = { name: string } & Pick<ComponentProps<typeof MinchoText>, 'size' | 'fontSize' | 'color'>;
+type Props = { name: string; isCentered?: boolean } & Pick<ComponentProps<typeof MinchoText>, 'fontSize' | 'color'>;
 
 /** A name that wraps between its parts, such as before a precinct, and not inside a word. */
-export function ShrineName({ name, size = 'rowTitle', ...textProps }: Props): ReactElement {
+export function ShrineName({ name, isCentered, ...textProps }: Props): ReactElement {
   return (
-    <XStack shrink={1} flexWrap="wrap" columnGap={name.includes(' ') ? 6 : 0}>
+    <XStack
+      shrink={1}
+      flexWrap="wrap"
+      justify={isCentered ? 'center' : 'flex-start'}
+      columnGap={name.includes(' ') ? 6 : 0}
+    >
       {splitNameIntoLines(name).map((part, index) => (
-        <MinchoText key={index} shrink={1} size={size} {...textProps}>
+        <MinchoText key={index} shrink={1} size="rowTitle" text={isCentered ? 'center' : 'left'} {...textProps}>
           {part}
         </MinchoText>
       ))}

@@ -1,9 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
-import { GroupedList } from '@/components/ui/card';
-import { GroupedRow } from '@/components/ui/grouped-row';
+import type { ReactElement } from 'react';
+import { CollapsibleList } from '@/components/ui/collapsible-list';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
@@ -14,32 +12,14 @@ import { useOpenWebPage } from './use-open-web-page';
 
 const COLLAPSED_SOURCE_COUNT = 3;
 
-export function SourceSection({
-  title = '出典',
-  sourceIds,
-}: {
-  title?: string;
-  sourceIds: readonly string[];
-}): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const sources = getSources(sourceIds);
-  // The row that expands the list is as tall as a source, so it never hides just one.
-  const isCollapsed = !isExpanded && sources.length > COLLAPSED_SOURCE_COUNT + 1;
+export function SourceSection({ sourceIds }: { sourceIds: readonly string[] }): ReactElement {
   return (
-    <Section title={title}>
-      <GroupedList>
-        {(isCollapsed ? sources.slice(0, COLLAPSED_SOURCE_COUNT) : sources).map((source) => (
+    <Section title="出典">
+      <CollapsibleList collapsedRowCount={COLLAPSED_SOURCE_COUNT}>
+        {getSources(sourceIds).map((source) => (
           <SourceRow key={source.id} source={source} />
         ))}
-        {isCollapsed && (
-          <GroupedRow
-            isAction
-            icon={ChevronDown}
-            title={`すべて表示（${sources.length}件）`}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </GroupedList>
+      </CollapsibleList>
     </Section>
   );
 }

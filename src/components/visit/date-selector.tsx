@@ -5,6 +5,7 @@ import { SegmentedControl, type Choice } from '@/components/ui/segmented-control
 import type { DateFieldState } from '@/hooks/use-date-field';
 import { getSelectedDate } from '@/lib/date-selection';
 import type { Precision } from '@/lib/rows';
+import { UNDATED_LABEL } from '@/lib/visit-date';
 import { DayPicker, PickerNotice } from './day-picker';
 import { MonthPicker, YearPicker } from './period-pickers';
 
@@ -34,7 +35,7 @@ export function DateSelector({ field }: { field: DateFieldState }): ReactElement
         {Picker && date !== undefined ? (
           <Picker value={date} today={today} onChange={selectDate} />
         ) : (
-          <PickerNotice message={'日付を決めずに記録します。\n年表では「日付未設定」に並びます。'} />
+          <PickerNotice message={`日付を決めずに記録します。\n年表では「${UNDATED_LABEL}」に並びます。`} />
         )}
       </Card>
     </YStack>

@@ -1,9 +1,8 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { GroupedList } from '@/components/ui/card';
+import type { ReactElement } from 'react';
+import { CollapsibleList } from '@/components/ui/collapsible-list';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
@@ -13,7 +12,7 @@ import { useNotebook } from '@/hooks/use-notebook';
 import { formatEraYear } from '@/lib/japanese-era';
 import type { Visit } from '@/lib/rows';
 import { getShrineVisits } from '@/lib/shrine-visits';
-import { formatDate } from '@/lib/visit-date';
+import { formatVisitDate } from '@/lib/visit-date';
 import { openVisitEditor } from './open-visit-editor';
 
 /** Keeps the guide within reach for someone who visits the same shrine every month. */
@@ -21,31 +20,22 @@ const COLLAPSED_VISIT_COUNT = 5;
 
 export function VisitList({ shrineId }: { shrineId: string }): ReactElement {
   const visits = useNotebook((notebook) => getShrineVisits(notebook.visits, shrineId));
-  const [isExpanded, setIsExpanded] = useState(false);
-  // The button that expands the list takes one row, so it never replaces a single visit.
-  const isCollapsed = !isExpanded && visits.length > COLLAPSED_VISIT_COUNT + 1;
   return (
     <Section title="参拝日">
-      <GroupedList>
-        {(isCollapsed ? visits.slice(0, COLLAPSED_VISIT_COUNT) : visits).map((visit) => (
+      <CollapsibleList
+        collapsedRowCount={COLLAPSED_VISIT_COUNT}
+        footer={<GroupedRow isAction icon={Plus} title="参拝日を追加" onPress={() => openVisitEditor(shrineId)} />}
+      >
+        {visits.map((visit) => (
           <VisitRow key={visit.id} visit={visit} />
         ))}
-        {isCollapsed && (
-          <GroupedRow
-            isAction
-            icon={Ellipsis}
-            title={`${visits.length}件すべてを表示`}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-        <GroupedRow isAction icon={Plus} title="参拝日を追加" onPress={() => openVisitEditor(shrineId)} />
-      </GroupedList>
+      </CollapsibleList>
     </Section>
   );
 }
 
 function VisitRow({ visit: { id, shrineId, date, note } }: { visit: Visit }): ReactElement {
-  const dateLabel = date === undefined ? '日付未設定' : formatDate(date);
+  const dateLabel = formatVisitDate(date);
   const eraYear = date === undefined ? '' : formatEraYear(date);
   return (
     <Touchable

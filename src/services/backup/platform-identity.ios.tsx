@@ -8,6 +8,7 @@ import {
   signInAsync,
 } from 'expo-apple-authentication';
 import type { ReactElement } from 'react';
+import { hasErrorCode } from '../error-code';
 import type { Identity, SignInButtonProps } from './identity';
 import { createNonce } from './nonce';
 
@@ -25,10 +26,6 @@ function AppleSignInButton({ colorScheme, onPress }: SignInButtonProps): ReactEl
   );
 }
 
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
-}
-
 export const platformIdentity: Identity = {
   provider: 'apple',
   SignInButton: AppleSignInButton,
@@ -41,7 +38,7 @@ export const platformIdentity: Identity = {
       if (identityToken === null) throw new Error('signInAsync returned a credential without identityToken.');
       return { idToken: identityToken, nonce, userId: user };
     } catch (error) {
-      if (isCancellation(error)) return undefined;
+      if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return undefined;
       throw error;
     }
   },
