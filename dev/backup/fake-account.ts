@@ -35,7 +35,7 @@ export function copyAccount(account: FakeAccount): FakeAccount {
   };
 }
 
-export function getRows<Row>(table: Table<Row>): Row[] {
+function getRows<Row>(table: Table<Row>): Row[] {
   return [...table.values()].map(({ row }) => row);
 }
 

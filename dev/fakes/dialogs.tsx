@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { DEFAULT_CANCEL_LABEL, type Dialogs } from '@/services/dialogs';
 import { PALETTES } from '@/tamagui.config';
 
-type DialogButton = { label: string; isDestructive?: boolean; onPress: () => void };
+type DialogButton = { label: string; isDestructive: boolean; onPress: () => void };
 type OpenDialog = { title: string; message?: string; buttons: DialogButton[] };
 
 export type FakeDialogs = Dialogs & { store: StoreApi<{ openDialog?: OpenDialog }> };
@@ -13,13 +13,14 @@ export function createFakeDialogs(): FakeDialogs {
   const store: FakeDialogs['store'] = createStore(() => ({}));
   return {
     store,
-    choose: ({ title, message, options, cancelLabel = DEFAULT_CANCEL_LABEL }) =>
+    confirm: ({ title, message, confirmLabel, cancelLabel = DEFAULT_CANCEL_LABEL }) =>
       new Promise((resolve) => {
-        const buttons = [...options, { label: cancelLabel, value: undefined }].map((option) => ({
-          ...option,
+        const buttons = [true, false].map((isConfirmed) => ({
+          label: isConfirmed ? confirmLabel : cancelLabel,
+          isDestructive: isConfirmed,
           onPress() {
             store.setState({ openDialog: undefined });
-            resolve(option.value);
+            resolve(isConfirmed);
           },
         }));
         store.setState({ openDialog: { title, message, buttons } });

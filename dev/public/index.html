@@ -51,6 +51,11 @@
         outline: none;
       }
 
+      /* Dragging the outline map would select its labels. */
+      [aria-hidden='true'] {
+        user-select: none;
+      }
+
       /* iOS and Android keep small kana and the long-vowel mark off the start of a line. */
       body {
         line-break: strict;

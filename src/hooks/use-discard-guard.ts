@@ -1,6 +1,6 @@
 import { router, usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useConfirm } from './use-confirm';
+import { useServices } from './use-app-context';
 
 type DiscardGuard = {
   /** True during the exit animation, when the screen's buttons could still be pressed again. */
@@ -11,7 +11,7 @@ type DiscardGuard = {
 
 /** While `hasChanges` is true, asks before a back button, a back gesture or a swipe-down removes the screen. */
 export function useDiscardGuard(hasChanges: boolean, message: string): DiscardGuard {
-  const confirm = useConfirm();
+  const { dialogs } = useServices();
   const [isClosing, setIsClosing] = useState(false);
 
   async function confirmDiscard(repeatNavigation: () => void): Promise<void> {
@@ -21,7 +21,7 @@ export function useDiscardGuard(hasChanges: boolean, message: string): DiscardGu
       confirmLabel: '破棄する',
       cancelLabel: '入力を続ける',
     };
-    if (!(await confirm(request))) return;
+    if (!(await dialogs.confirm(request))) return;
     setIsClosing(true);
     repeatNavigation();
   }

@@ -3,7 +3,7 @@ import type { InnerShrine, LatLng, Shrine } from './catalog-types';
 /** What the map of an article shows. `caveat` says how that differs from a destination to drive to. */
 export type MapTarget = { name: string; position: LatLng; caveat: string };
 
-export function isClosedSite({ reachability }: InnerShrine): boolean {
+function isClosedSite({ reachability }: InnerShrine): boolean {
   return reachability === 'noEntry' || reachability === 'hallOnlyBeyondForbidden';
 }
 

@@ -12,7 +12,7 @@ export const ERAS: readonly Era[] = [
 ];
 
 /** Reports whether any day of `date` (a year, a month or a day) falls in `era`. */
-export function overlapsEra(date: string, era: Era): boolean {
+function overlapsEra(date: string, era: Era): boolean {
   return era.firstDay.slice(0, date.length) <= date && date <= era.lastDay;
 }
 

@@ -11,8 +11,7 @@ export type ShrineRecord = Flags & {
   flagUpdatedAt: Record<Flag, string | null>;
 };
 
-export const PRECISIONS = ['day', 'month', 'year', 'unknown'] as const;
-export type Precision = (typeof PRECISIONS)[number];
+export type Precision = 'day' | 'month' | 'year' | 'unknown';
 
 export type Visit = {
   id: string;

@@ -21,25 +21,25 @@ test('MMKV recovers from a checksum error instead of discarding the data', () =>
 describe('the native dialog', () => {
   function openDialog() {
     const alert = jest.spyOn(Alert, 'alert');
-    const choice = nativeDialogs.choose({ title: '削除しますか？', options: [{ value: 'delete', label: '削除' }] });
+    const confirmation = nativeDialogs.confirm({ title: '削除しますか？', confirmLabel: '削除' });
     const [, , buttons, options] = alert.mock.lastCall!;
-    return { choice, buttons, options };
+    return { confirmation, buttons, options };
   }
 
-  test('resolves to the value of the pressed button', async () => {
-    const { choice, buttons } = openDialog();
+  test('resolves to true when confirmed', async () => {
+    const { confirmation, buttons } = openDialog();
 
     buttons?.find((button) => button.text === '削除')?.onPress?.();
 
-    expect(await choice).toBe('delete');
+    expect(await confirmation).toBe(true);
   });
 
-  test('resolves to undefined when Android dismisses it', async () => {
-    const { choice, options } = openDialog();
+  test('resolves to false when Android dismisses it', async () => {
+    const { confirmation, options } = openDialog();
 
     options?.onDismiss?.();
 
-    expect(await choice).toBeUndefined();
+    expect(await confirmation).toBe(false);
   });
 });
 

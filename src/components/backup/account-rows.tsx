@@ -7,8 +7,7 @@ import { GroupedList } from '@/components/ui/card';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { Section } from '@/components/ui/section';
 import { showToast } from '@/components/ui/toast';
-import { useStores } from '@/hooks/use-app-context';
-import { useConfirm } from '@/hooks/use-confirm';
+import { useServices, useStores } from '@/hooks/use-app-context';
 import { useMissingPhotoCount } from '@/hooks/use-missing-photo-count';
 import { useNotebook } from '@/hooks/use-notebook';
 import { describeSyncFailure } from './failure-messages';
@@ -16,7 +15,7 @@ import { useEraseNotebook } from './use-erase-notebook';
 
 export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void }): ReactElement {
   const { syncStore } = useStores();
-  const confirm = useConfirm();
+  const { dialogs } = useServices();
   const missingPhotoCount = useMissingPhotoCount();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -24,7 +23,7 @@ export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void 
     const { pendingChanges, signOut } = syncStore.getState();
     const pendingNote =
       pendingChanges > 0 ? `未送信の変更${pendingChanges}件は、次にサインインしたときに送ります。` : '';
-    const isConfirmed = await confirm({
+    const isConfirmed = await dialogs.confirm({
       title: 'サインアウトしますか？',
       message: `同期を止めます。この端末の記録もバックアップも残ります。${pendingNote}`,
       confirmLabel: 'サインアウト',
@@ -37,7 +36,7 @@ export function SignedInRows({ onBackupDeleted }: { onBackupDeleted: () => void 
   async function confirmDeletion(): Promise<void> {
     const missingPhotoNote =
       missingPhotoCount > 0 ? `ただし、この端末にまだ届いていない写真${missingPhotoCount}枚は失われます。` : '';
-    const isConfirmed = await confirm({
+    const isConfirmed = await dialogs.confirm({
       title: 'バックアップを削除しますか？',
       message: `サーバーの記録と写真をアカウントごと削除し、すべての端末でサインアウトします。元には戻せません。この端末の記録と写真は残ります。${missingPhotoNote}`,
       confirmLabel: '削除',

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { BodyText } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
-import { useConfirm } from '@/hooks/use-confirm';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { deletePhoto } from '@/lib/photo-edits';
@@ -22,9 +21,8 @@ type Props = {
 };
 
 export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDeleted }: Props): ReactElement {
-  const { photoFiles } = useServices();
+  const { dialogs, photoFiles } = useServices();
   const hasFile = usePhotoUri(photoId) !== undefined;
-  const confirm = useConfirm();
   const saveChanges = useSaveChanges();
 
   function sharePhoto(): void {
@@ -32,7 +30,7 @@ export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDel
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await dialogs.confirm({
       title: 'この写真を削除しますか？',
       message: 'バックアップからも削除されます。\nこの操作は取り消せません。',
       confirmLabel: '削除',

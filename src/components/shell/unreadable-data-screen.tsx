@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
 import { useServices, useStores } from '@/hooks/use-app-context';
-import { useConfirm } from '@/hooks/use-confirm';
 import { describeSaveFailure } from '@/hooks/use-save-changes';
 import { FailureLayout } from './failure-layout';
 
 export function UnreadableDataScreen({ unreadableText }: { unreadableText: string }): ReactElement {
-  const { files } = useServices();
+  const { dialogs, files } = useServices();
   const { notebookStore } = useStores();
-  const confirm = useConfirm();
 
   function shareUnreadableText(): void {
     files.shareJson('ichinomichi-recovery.json', unreadableText).catch(() => showToast('書き出せませんでした。'));
   }
 
   async function startNewNotebook(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await dialogs.confirm({
       title: '新しい記録帳で始めますか？',
       message: '読み込めないデータは消さずに端末へ保管します。バックアップがあれば、同期すると記録が戻ります。',
       confirmLabel: '始める',

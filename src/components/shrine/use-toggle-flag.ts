@@ -1,7 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { dismissToast, showToast } from '@/components/ui/toast';
 import { useServices, useStores } from '@/hooks/use-app-context';
-import { useConfirm } from '@/hooks/use-confirm';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { setFlags } from '@/lib/flags';
 import { getLiveRows, getRecord } from '@/lib/notebook';
@@ -11,10 +10,9 @@ import { saveVisit } from '@/lib/visit-edits';
 
 /** Returns the handler of the three toggles, with the confirmation and the offer to record today's date. */
 export function useToggleFlag(shrineId: string): (flag: Flag) => Promise<void> {
-  const { createUuid } = useServices();
+  const { createUuid, dialogs } = useServices();
   const { notebookStore } = useStores();
   const saveChanges = useSaveChanges();
-  const confirm = useConfirm();
 
   function hasVisitOn(date: string): boolean {
     const visits = getLiveRows(notebookStore.getState().notebook.visits);
@@ -37,7 +35,7 @@ export function useToggleFlag(shrineId: string): (flag: Flag) => Promise<void> {
   }
 
   function confirmClearingSeal(): Promise<boolean> {
-    return confirm({
+    return dialogs.confirm({
       title: '参拝済みを取り消しますか？',
       message: '御朱印の印も外れます。参拝日と写真は残ります。',
       confirmLabel: '取り消す',

@@ -72,7 +72,6 @@ function PinLabel({ label: { x, y, width, height, text } }: { label: Label }): R
       lineHeight={height}
       text="center"
       pointerEvents="none"
-      select="none"
       textShadowColor={haloColor}
       textShadowRadius={3}
     >
