@@ -1,7 +1,7 @@
 import type { Shrine } from './catalog-types';
 import { getLiveRows, type Notebook } from './notebook';
 import type { Visit } from './rows';
-import { compareVisits } from './visit-date';
+import { compareVisits } from './shrine-visits';
 
 /** A visit, or a visited shrine that has none. */
 export type TimelineEntry = { id: string; shrine: Shrine; visit?: Visit };

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { Precision, Visit } from './rows';
+import type { Precision } from './rows';
 
 /** A visit date is a zero-padded string in the proleptic Gregorian calendar, never an instant. */
 
@@ -57,19 +57,4 @@ export function formatVisitDate(date: string | undefined): string {
 export function formatMonthAndDay(date: string): string {
   const { month, day } = splitDate(date);
   return (month === undefined ? '' : `${month}月`) + (day === undefined ? '' : `${day}日`);
-}
-
-/** Orders newest first. A month follows its days, a year its months, and undated visits come last. */
-export function compareVisits(first: Visit, second: Visit): number {
-  return (
-    compareDescending(first.date ?? '', second.date ?? '') ||
-    compareDescending(first.createdAt, second.createdAt) ||
-    compareDescending(first.shrineId, second.shrineId) ||
-    compareDescending(first.id, second.id)
-  );
-}
-
-function compareDescending(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? 1 : -1;
 }

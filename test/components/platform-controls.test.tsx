@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
-import { CameraButtons } from '@/components/map/map-controls';
+import { CameraButtons } from '@/components/map/camera-buttons';
 import { CappedText } from '@/components/ui/capped-text';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { TAB_BAR_HEIGHT } from '@/components/ui/screen-layout';

@@ -2,7 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import { useRef, type Dispatch, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { CardList, type CardGroup, type CardListHandle } from '@/components/ui/card-list';
-import { ListHeading } from '@/components/ui/section';
+import { ListHeading } from '@/components/ui/list-heading';
 import { useToday } from '@/hooks/use-today';
 import { findPreviousDate, type BulkDraft, type DraftAction } from '@/lib/bulk-draft';
 import { groupByRegion } from '@/lib/catalog';

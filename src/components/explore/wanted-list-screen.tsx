@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ShrineRow } from '@/components/shrine/shrine-row';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListHeading } from '@/components/ui/section';
+import { ListHeading } from '@/components/ui/list-heading';
 import { useFlaggedShrines } from '@/hooks/use-notebook';
 import { groupByRegion } from '@/lib/catalog';
 

@@ -7,7 +7,7 @@ import { useNotebook } from '@/hooks/use-notebook';
 import { usePalette } from '@/hooks/use-palette';
 import type { Shrine } from '@/lib/catalog-types';
 import { filterShrines, type ShrineFilter } from '@/lib/shrine-filter';
-import { CONTROL_GAP, useTopBarHeight } from './map-controls';
+import { CONTROL_GAP, useTopBarHeight } from './map-top-bar';
 import { ShrineMap } from './shrine-map';
 import { ShrineSheetHeader } from './shrine-sheet-header';
 import { ShrineSheetList, type ShrineSheetListHandle } from './shrine-sheet-list';

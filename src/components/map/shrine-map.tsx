@@ -8,9 +8,10 @@ import { fitCamera, isSimilarCamera, type Camera, type Size } from '@/lib/map-ca
 import { quantizeScale } from '@/lib/pin-layout';
 import type { MapHandle } from '@/services/map/map-service';
 import { CONTROL_SIZE, SCREEN_PADDING } from '@/tamagui.config';
+import { CameraButtons, getCameraButtonsArea } from './camera-buttons';
 import { LocationHint } from './location-hint';
-import { CameraButtons, CONTROL_GAP, getCameraButtonsArea, MapTopBar, useTopBarHeight } from './map-controls';
 import { MapSurface } from './map-surface';
+import { CONTROL_GAP, MapTopBar, useTopBarHeight } from './map-top-bar';
 import { TILE_NOTICE_HEIGHT, TileNotice } from './tile-notice';
 import { useShrinePins } from './use-shrine-pins';
 

@@ -1,7 +1,7 @@
 import chunk from 'lodash-es/chunk';
 import type { ReactElement } from 'react';
 import type { CardGroup } from '@/components/ui/card-list';
-import { ListHeading } from '@/components/ui/section';
+import { ListHeading } from '@/components/ui/list-heading';
 import { useFlaggedShrines, useNotebook } from '@/hooks/use-notebook';
 import { groupByRegion, REGIONS, SHRINES } from '@/lib/catalog';
 import type { Region, Shrine } from '@/lib/catalog-types';

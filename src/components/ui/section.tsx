@@ -1,6 +1,6 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { BodyText, MinchoText } from './text';
+import { BodyText } from './text';
 
 type SectionProps = { title: string; action?: ReactNode; children: ReactNode };
 
@@ -16,27 +16,5 @@ export function Section({ title, action, children }: SectionProps): ReactElement
       </XStack>
       {children}
     </YStack>
-  );
-}
-
-type ListHeadingProps = { title: string; subtitle?: string; children?: ReactNode; detail?: string };
-
-/** The large heading of a group in a long list, such as a region or a year. `children` precede `detail`. */
-export function ListHeading({ title, subtitle, children, detail }: ListHeadingProps): ReactElement {
-  return (
-    <XStack items="center" gap={10} px={4} pt={16} pb={8}>
-      <XStack flex={1} items="baseline" flexWrap="wrap" columnGap={10}>
-        <MinchoText role="heading" size="title">
-          {title}
-        </MinchoText>
-        <BodyText size="footnote" secondary>
-          {subtitle}
-        </BodyText>
-      </XStack>
-      {children}
-      <BodyText size="footnote" secondary>
-        {detail}
-      </BodyText>
-    </XStack>
   );
 }

@@ -6,8 +6,9 @@ import type { DateFieldState } from '@/hooks/use-date-field';
 import { getSelectedDate } from '@/lib/date-selection';
 import type { Precision } from '@/lib/rows';
 import { UNDATED_LABEL } from '@/lib/visit-date';
-import { DayPicker, PickerNotice } from './day-picker';
+import { DayPicker } from './day-picker';
 import { MonthPicker, YearPicker } from './period-pickers';
+import { PickerNotice } from './picker-notice';
 
 const PRECISION_CHOICES: Choice<Precision>[] = [
   { value: 'day', label: '年月日' },

@@ -1,11 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { GroupedRow } from '@/components/ui/grouped-row';
-import { BodyText } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-app-context';
 import { usePalette } from '@/hooks/use-palette';
 import { formatDate } from '@/lib/visit-date';
 import type { PickerProps } from './period-pickers';
+import { PickerNotice } from './picker-notice';
 
 /** Android's picker starts in 1900, and both native calendars are Julian before 1582. */
 const EARLIEST_PICKER_DATE = '1900-01-01';
@@ -26,14 +26,5 @@ export function DayPicker({ value, today, onChange }: PickerProps): ReactElement
         <GroupedRow title="カレンダーで選ぶ" icon={CalendarDays} value={formatDate(value)} onPress={openDialog} />
       )}
     />
-  );
-}
-
-/** Stands in the place of a picker. */
-export function PickerNotice({ message }: { message: string }): ReactElement {
-  return (
-    <BodyText py={14} size="footnote" lineHeight={21} secondary text="center">
-      {message}
-    </BodyText>
   );
 }

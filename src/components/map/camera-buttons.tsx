@@ -1,47 +1,16 @@
-import { XStack, YStack } from '@tamagui/stacks';
-import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { YStack } from '@tamagui/stacks';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SearchLink } from '@/components/search/search-link';
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { RoundButton } from '@/components/ui/round-button';
 import { usePalette } from '@/hooks/use-palette';
 import type { Rectangle } from '@/lib/label-layout';
 import type { Size } from '@/lib/map-camera';
 import { CONTROL_SIZE, SCREEN_PADDING } from '@/tamagui.config';
-
-export const CONTROL_GAP = 8;
-
-/** The distance from the top of the screen to the bottom of the search pill. */
-export function useTopBarHeight(): number {
-  return useSafeAreaInsets().top + CONTROL_GAP + CONTROL_SIZE;
-}
-
-/** The back button and the search pill, with `children` below them. */
-export function MapTopBar({ children }: { children: ReactNode }): ReactElement {
-  const top = useTopBarHeight() - CONTROL_SIZE;
-  return (
-    <YStack
-      position="absolute"
-      t={top}
-      l={SCREEN_PADDING}
-      r={SCREEN_PADDING}
-      gap={CONTROL_GAP}
-      pointerEvents="box-none"
-    >
-      <XStack items="center" gap={10}>
-        <RoundButton label="戻る" icon={ChevronLeft} onPress={() => router.back()} />
-        <SearchLink />
-      </XStack>
-      {children}
-    </YStack>
-  );
-}
+import { CONTROL_GAP } from './map-top-bar';
 
 /** Returns the part of `viewport` that `CameraButtons` covers. */
 export function getCameraButtonsArea(viewport: Size, buttonCount: number): Rectangle {
