@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { EMPTY_NOTEBOOK } from '@/lib/notebook';
+import { EMPTY_NOTEBOOK } from '@/lib/notebook/notebook';
 import { createHttpEventCollector } from '@/services/event-collector';
 import { createHttpClient } from '@/services/http-client';
 import { createMmkvStorage } from '@/services/key-value-storage';

@@ -1,10 +1,10 @@
-import { getRegionShrines, SHRINES } from '@/lib/catalog';
-import type { Shrine } from '@/lib/catalog-types';
-import { createBlankRecord, setFlags } from '@/lib/flags';
-import { EMPTY_NOTEBOOK, putRows, type Notebook } from '@/lib/notebook';
-import type { Flags, ShrineRecord, Visit } from '@/lib/rows';
-import { joinDate } from '@/lib/visit-date';
-import { buildVisit, type VisitInput } from '@/lib/visit-edits';
+import { getRegionShrines, SHRINES } from '@/lib/catalog/catalog';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { joinDate } from '@/lib/dates/visit-date';
+import { createBlankRecord, setFlags } from '@/lib/notebook/flags';
+import { EMPTY_NOTEBOOK, putRows, type Notebook } from '@/lib/notebook/notebook';
+import type { Flags, ShrineRecord, Visit } from '@/lib/notebook/rows';
+import { buildVisit, type VisitInput } from '@/lib/notebook/visit-edits';
 
 const SAMPLE_TIME_MS = Date.parse('2026-01-01T00:00:00.000Z');
 

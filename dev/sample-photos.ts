@@ -1,8 +1,8 @@
 import memoize from 'lodash-es/memoize';
-import { SHRINES } from '@/lib/catalog';
-import type { Shrine } from '@/lib/catalog-types';
-import { putRows, type Notebook } from '@/lib/notebook';
-import { addPhotos } from '@/lib/photo-edits';
+import { SHRINES } from '@/lib/catalog/catalog';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { putRows, type Notebook } from '@/lib/notebook/notebook';
+import { addPhotos } from '@/lib/photo/photo-edits';
 import type { JpegBytes } from '@/services/photo-files';
 import { getPreviewParameter } from './preview-parameters';
 import { createSampleUuid } from './sample-notebooks';

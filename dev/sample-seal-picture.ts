@@ -1,5 +1,5 @@
-import type { Shrine } from '@/lib/catalog-types';
-import { formatProvinceStem, splitNameIntoLines } from '@/lib/shrine-labels';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { formatProvinceStem, splitNameIntoLines } from '@/lib/catalog/shrine-labels';
 import type { JpegBytes } from '@/services/photo-files';
 import { drawJpeg } from './canvas-jpeg';
 

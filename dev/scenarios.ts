@@ -1,4 +1,4 @@
-import type { Notebook } from '@/lib/notebook';
+import type { Notebook } from '@/lib/notebook/notebook';
 import { createCompleteNotebook, createInProgressNotebook, createLargeNotebook } from './sample-notebooks';
 
 /** The named states that `?scenario=` starts in, with the notebook that each one stores first. */

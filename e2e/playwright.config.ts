@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { SERVER_PORT, SERVER_URL } from './support/addresses';
-import { LAUNCH_OPTIONS, PHONE_OPTIONS, PREVIEW_WEB_SERVER } from './support/browser';
+import { API_WEB_SERVER, LAUNCH_OPTIONS, PHONE_OPTIONS, PREVIEW_WEB_SERVER } from './support/browser';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -9,13 +8,5 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: { ...PHONE_OPTIONS, launchOptions: LAUNCH_OPTIONS },
-  webServer: [
-    PREVIEW_WEB_SERVER,
-    {
-      command: `poetry -C server run python -m dev --temporary-database --port ${SERVER_PORT}`,
-      cwd: PREVIEW_WEB_SERVER.cwd,
-      url: `${SERVER_URL}/health`,
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-    },
-  ],
+  webServer: [PREVIEW_WEB_SERVER, API_WEB_SERVER],
 });

@@ -5,9 +5,9 @@ import sharp from 'sharp';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import clamp from 'lodash-es/clamp';
-import type { LatLng } from '@/lib/catalog-types';
-import { projectPosition, type ScreenPoint } from '@/lib/map-camera';
-import { PIN_DIAMETERS, type PinSize } from '@/lib/pin-layout';
+import type { LatLng } from '@/lib/catalog/catalog-types';
+import { projectPosition, type ScreenPoint } from '@/lib/map/map-camera';
+import { PIN_DIAMETERS, type PinSize } from '@/lib/map/pin-layout';
 import { drawPin, PIN_APPEARANCES, type PinKind } from '@/services/map/pin-drawing';
 import { PALETTES } from '@/tamagui.config';
 

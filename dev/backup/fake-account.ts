@@ -1,6 +1,6 @@
 import isEqual from 'lodash-es/isEqual';
-import { isSealPhoto, isShrineRecord, isVisit } from '@/lib/row-validation';
-import type { RowBatch, SealPhoto, ShrineRecord, Visit } from '@/lib/rows';
+import { isSealPhoto, isShrineRecord, isVisit } from '@/lib/notebook/row-validation';
+import type { RowBatch, SealPhoto, ShrineRecord, Visit } from '@/lib/notebook/rows';
 import { mergePhoto, mergeRecord, mergeVisit } from '@/lib/sync/merge';
 import type { PulledPage } from '@/lib/sync/pulled-page';
 import { PUSH_ROW_LIMIT } from '@/lib/sync/queue';

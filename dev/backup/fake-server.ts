@@ -1,5 +1,5 @@
 import uniqueId from 'lodash-es/uniqueId';
-import type { SealPhoto } from '@/lib/rows';
+import type { SealPhoto } from '@/lib/notebook/rows';
 import type { ApiFailure, ApiOutcome, ErrorCode } from '@/services/backup/api-outcome';
 import type { BackupApi, SessionResponse } from '@/services/backup/backup-api';
 import type { LiveListener, OpenLiveConnection } from '@/services/backup/live-connection';

@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { applyLocalChanges, EMPTY_NOTEBOOK, type Notebook } from '@/lib/notebook';
+import { applyLocalChanges, EMPTY_NOTEBOOK, type Notebook } from '@/lib/notebook/notebook';
 import { resetBackupLink } from '@/lib/sync/queue';
 import type { BackupServices } from '@/services/backup/backup-services';
 import type { KeyValueStorage } from '@/services/key-value-storage';

@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { WEEKDAYS } from '@/lib/date-reading';
-import { formatDate } from '@/lib/visit-date';
+import { WEEKDAYS } from '@/lib/dates/date-reading';
+import { formatDate } from '@/lib/dates/visit-date';
 import type { DatePickerProps } from '@/services/date-picker';
 
 const COLUMN_WIDTH = `${100 / WEEKDAYS.length}%` as const;

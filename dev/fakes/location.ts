@@ -1,4 +1,4 @@
-import type { LatLng } from '@/lib/catalog-types';
+import type { LatLng } from '@/lib/catalog/catalog-types';
 import type { LocationPermission, LocationService } from '@/services/location';
 import { getPreviewParameter } from '../preview-parameters';
 import type { Scenario } from '../scenarios';

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_SIDE_PX } from '@/lib/photo-limits';
+import { MAX_PHOTO_SIDE_PX } from '@/lib/photo/photo-limits';
 import type { JpegBytes } from '@/services/photo-files';
 import type { PhotoPicker } from '@/services/photo-picker';
 import { drawJpeg } from '../canvas-jpeg';

@@ -1,5 +1,5 @@
-import type { Notebook } from '@/lib/notebook';
-import { serializeNotebook } from '@/lib/notebook-serialization';
+import type { Notebook } from '@/lib/notebook/notebook';
+import { serializeNotebook } from '@/lib/notebook/notebook-serialization';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { NOTEBOOK_KEY } from '@/store/notebook-store';
 

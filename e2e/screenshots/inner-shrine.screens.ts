@@ -1,4 +1,4 @@
-import { INNER_SHRINES } from '@/lib/catalog';
+import { INNER_SHRINES } from '@/lib/catalog/catalog';
 import { captureScreen, scrollBy } from './capture-screen';
 
 const ARTICLES = {

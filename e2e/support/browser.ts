@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { LaunchOptions, PlaywrightTestConfig, PlaywrightTestOptions } from '@playwright/test';
-import { PREVIEW_PORT, PREVIEW_URL } from './addresses';
+import { PREVIEW_PORT, PREVIEW_URL, SERVER_PORT, SERVER_URL } from './addresses';
 
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
@@ -28,4 +28,11 @@ export const PREVIEW_WEB_SERVER = {
   url: PREVIEW_URL,
   reuseExistingServer: process.env.PREVIEW_URL !== undefined,
   timeout: 600_000,
+} satisfies PlaywrightTestConfig['webServer'];
+
+export const API_WEB_SERVER = {
+  command: `poetry -C server run python -m dev --temporary-database --port ${SERVER_PORT}`,
+  cwd: PREVIEW_WEB_SERVER.cwd,
+  url: `${SERVER_URL}/health`,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
 } satisfies PlaywrightTestConfig['webServer'];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { addPhotos } from '@/lib/photo-edits';
-import { countAddablePhotos } from '@/lib/photo-limits';
+import { addPhotos } from '@/lib/photo/photo-edits';
+import { countAddablePhotos } from '@/lib/photo/photo-limits';
 import type { JpegBytes } from '@/services/photo-files';
 import { useServices, useStores } from './use-app-context';
 import { describeSaveFailure, useSaveChanges } from './use-save-changes';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { LatLng } from '@/lib/catalog-types';
+import type { LatLng } from '@/lib/catalog/catalog-types';
 import type { LocationService } from '@/services/location';
 import { useServices } from './use-app-context';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { formatDateInput, parseDateInput, type DateInputResult } from '@/lib/date-input';
-import { getDayWithin, getSelectedDate, type DateSelection } from '@/lib/date-selection';
-import { getPrecision } from '@/lib/visit-date';
+import { getDayWithin, getSelectedDate, type DateSelection } from '@/lib/dates/date-selection';
+import { getPrecision } from '@/lib/dates/visit-date';
 import { useToday } from './use-today';
 
 export type DateFieldState = DateInputResult & {

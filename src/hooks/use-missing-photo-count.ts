@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { getLiveRows } from '@/lib/notebook';
+import { getLiveRows } from '@/lib/notebook/notebook';
 import { useStores } from './use-app-context';
 import { useNotebook } from './use-notebook';
 

@@ -1,11 +1,11 @@
 import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { SHRINES } from '@/lib/catalog';
-import type { Shrine } from '@/lib/catalog-types';
-import type { Notebook } from '@/lib/notebook';
-import { countProgress, type Progress } from '@/lib/progress';
-import type { Flag, ShrineRecord } from '@/lib/rows';
+import { SHRINES } from '@/lib/catalog/catalog';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import type { Notebook } from '@/lib/notebook/notebook';
+import { countProgress, type Progress } from '@/lib/notebook/progress';
+import type { Flag, ShrineRecord } from '@/lib/notebook/rows';
 import { useStores } from './use-app-context';
 
 /** Renders again only when the selected value differs in a shallow comparison. */

@@ -1,6 +1,6 @@
-import type { Notebook } from '@/lib/notebook';
-import { NOTEBOOK_LIMITS, type LimitedTable } from '@/lib/notebook-limits';
-import type { RowBatch } from '@/lib/rows';
+import type { Notebook } from '@/lib/notebook/notebook';
+import { NOTEBOOK_LIMITS, type LimitedTable } from '@/lib/notebook/notebook-limits';
+import type { RowBatch } from '@/lib/notebook/rows';
 import type { SaveFailure } from '@/store/notebook-store';
 import { useStores } from './use-app-context';
 

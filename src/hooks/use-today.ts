@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { getToday } from '@/lib/visit-date';
+import { getToday } from '@/lib/dates/visit-date';
 import { useServices } from './use-app-context';
 
 /** Returns the device's local date. It is read on every render, and when the app returns to the foreground. */

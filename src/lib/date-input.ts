@@ -1,8 +1,16 @@
 import dayjs from 'dayjs';
-import { foldDateCharacters, normalizeDateNotation } from './date-notation';
-import { getWeekday } from './date-reading';
-import { ERAS, type Era } from './japanese-era';
-import { EARLIEST_YEAR, formatDate, getPrecision, isFutureDate, isValidDate, joinDate, splitDate } from './visit-date';
+import { foldDateCharacters, normalizeDateNotation } from '@/lib/dates/date-notation';
+import { getWeekday } from '@/lib/dates/date-reading';
+import { ERAS, type Era } from '@/lib/dates/japanese-era';
+import {
+  EARLIEST_YEAR,
+  formatDate,
+  getPrecision,
+  isFutureDate,
+  isValidDate,
+  joinDate,
+  splitDate,
+} from '@/lib/dates/visit-date';
 
 export type RefusalCause =
   'unreadable' | 'missingYear' | 'missingEra' | 'outsideEra' | 'nonexistent' | 'tooEarly' | 'future' | 'wrongWeekday';

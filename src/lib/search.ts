@@ -1,5 +1,5 @@
-import type { Shrine } from './catalog-types';
-import { removeVoicing } from './search-folding';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { removeVoicing } from '@/lib/search/search-folding';
 import {
   getSearchIndex,
   removeSuffix,
@@ -7,8 +7,8 @@ import {
   type IndexEntry,
   type SearchFieldName,
   type SearchTerm,
-} from './search-index';
-import { isIchinomiyaWord, listWordSplits, parseQuery } from './search-query';
+} from '@/lib/search/search-index';
+import { isIchinomiyaWord, listWordSplits, parseQuery } from '@/lib/search/search-query';
 
 /** The catalogue value `text` that the folded query word `word` matched. */
 export type SearchMatch = { field: SearchFieldName; text: string; word: string };

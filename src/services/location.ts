@@ -7,7 +7,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { Platform } from 'react-native';
-import type { LatLng } from '@/lib/catalog-types';
+import type { LatLng } from '@/lib/catalog/catalog-types';
 
 /** The while-using permission. The app never asks for another. */
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';

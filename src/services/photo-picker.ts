@@ -7,7 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import attempt from 'lodash-es/attempt';
-import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX } from '@/lib/photo-limits';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PX } from '@/lib/photo/photo-limits';
 import { hasErrorCode } from './error-code';
 import type { JpegBytes } from './photo-files';
 

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { applyLocalChanges, EMPTY_NOTEBOOK, type Notebook } from '@/lib/notebook';
-import { findExceededLimit, type LimitedTable } from '@/lib/notebook-limits';
-import { parseNotebook, serializeNotebook } from '@/lib/notebook-serialization';
-import type { RowBatch } from '@/lib/rows';
+import { applyLocalChanges, EMPTY_NOTEBOOK, type Notebook } from '@/lib/notebook/notebook';
+import { findExceededLimit, type LimitedTable } from '@/lib/notebook/notebook-limits';
+import { parseNotebook, serializeNotebook } from '@/lib/notebook/notebook-serialization';
+import type { RowBatch } from '@/lib/notebook/rows';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 export const NOTEBOOK_KEY = 'notebook';

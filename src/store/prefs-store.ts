@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DATA_VERSION } from '@/lib/catalog';
+import { DATA_VERSION } from '@/lib/catalog/catalog';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { SaveFailure } from './notebook-store';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
 import { createSampleRecord } from '../../dev/sample-notebooks';
 import { renderApp } from '../support/render-app';
 

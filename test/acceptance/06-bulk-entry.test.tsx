@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SHRINES } from '@/lib/catalog';
+import { SHRINES } from '@/lib/catalog/catalog';
 import { renderApp } from '../support/render-app';
 
 test('five checked shrines, two of them dated, reach the records and the timeline', async () => {

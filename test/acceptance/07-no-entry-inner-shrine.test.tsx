@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { findInnerShrine } from '@/lib/catalog';
+import { findInnerShrine } from '@/lib/catalog/catalog';
 import { renderApp } from '../support/render-app';
 
 test('氣多大社 奥宮 opens with the no-entry status and the time, then the distant-worship point', async () => {

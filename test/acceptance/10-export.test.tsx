@@ -1,5 +1,5 @@
-import { DATA_VERSION } from '@/lib/catalog';
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
+import { DATA_VERSION } from '@/lib/catalog/catalog';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
 import { createSampleRecord, createSampleVisit } from '../../dev/sample-notebooks';
 import { renderApp } from '../support/render-app';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { applyLocalChanges, EMPTY_NOTEBOOK, type BackupLink } from '@/lib/notebook';
+import { applyLocalChanges, EMPTY_NOTEBOOK, type BackupLink } from '@/lib/notebook/notebook';
 import { createSampleRecord } from '../../dev/sample-notebooks';
 import { createJpegBytes } from '../fakes/photo-picker';
 import { createPhotoNotebook, repeatShrineId } from '../fixtures/photo-notebook';

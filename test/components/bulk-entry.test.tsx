@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { SEARCH_DEBOUNCE_MS } from '@/components/search/search-field';
-import { getLiveRows, type Notebook } from '@/lib/notebook';
+import { getLiveRows, type Notebook } from '@/lib/notebook/notebook';
 import { createInProgressNotebook } from '../../dev/sample-notebooks';
 import { advanceTime, renderApp } from '../support/render-app';
 

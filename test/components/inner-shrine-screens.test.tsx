@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getSources, INNER_SHRINES } from '@/lib/catalog';
-import type { InnerShrine } from '@/lib/catalog-types';
+import { getSources, INNER_SHRINES } from '@/lib/catalog/catalog';
+import type { InnerShrine } from '@/lib/catalog/catalog-types';
 import { renderApp } from '../support/render-app';
 
 async function openArticle(isMatch: (innerShrine: InnerShrine) => boolean) {

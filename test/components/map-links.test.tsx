@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { INNER_SHRINES } from '@/lib/catalog';
+import { INNER_SHRINES } from '@/lib/catalog/catalog';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 

@@ -1,8 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
-import * as shrineLabels from '@/lib/shrine-labels';
+import * as shrineLabels from '@/lib/catalog/shrine-labels';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
 import { createSampleRecord } from '../../dev/sample-notebooks';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { IMPORT_SIZE_LIMIT_BYTES } from '@/lib/import-file';
+import { IMPORT_SIZE_LIMIT_BYTES } from '@/lib/record-file/import-file';
 import type { PickedFile } from '@/services/files';
 import { createInProgressNotebook } from '../../dev/sample-notebooks';
 import { createPickedFile } from '../fakes/files';
@@ -65,15 +65,29 @@ describe('import', () => {
     expect(getStoredNotebook().records.size).toBe(0);
   });
 
-  test('confirming saves every row and queues it for sync, in one write', async () => {
-    const { services, press, getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
-    const writeCount = services.storage.writeCount;
+  test('confirming reports the import', async () => {
+    const { press } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+
+    await press('button', 'この内容を読み込む');
+
+    expect(screen.getByText('記録を読み込みました')).toBeOnTheScreen();
+  });
+
+  test('confirming queues every row for sync', async () => {
+    const { press, getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
 
     await press('button', 'この内容を読み込む');
 
     const { queue } = getStoredNotebook();
-    expect(screen.getByText('記録を読み込みました')).toBeOnTheScreen();
     expect([queue.records.size, queue.visits.size]).toEqual([3, 4]);
+  });
+
+  test('confirming is one write', async () => {
+    const { services, press } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+    const writeCount = services.storage.writeCount;
+
+    await press('button', 'この内容を読み込む');
+
     expect(services.storage.writeCount).toBe(writeCount + 1);
   });
 
@@ -88,11 +102,21 @@ describe('import', () => {
     expect([records.size, visits.size]).toEqual([3, 2]);
   });
 
-  test('a failed write is shown, and can be retried', async () => {
-    const { services, press, getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
-    services.storage.isFull = true;
-    await press('button', 'この内容を読み込む');
+  async function confirmWithFullStorage() {
+    const app = await chooseFile(createPickedFile(SAMPLE_TEXT));
+    app.services.storage.isFull = true;
+    await app.press('button', 'この内容を読み込む');
+    return app;
+  }
+
+  test('a failed write is shown', async () => {
+    await confirmWithFullStorage();
+
     expect(screen.getByText(/保存できませんでした/)).toBeOnTheScreen();
+  });
+
+  test('a failed write can be retried', async () => {
+    const { services, press, getStoredNotebook } = await confirmWithFullStorage();
 
     services.storage.isFull = false;
     await press('button', 'この内容を読み込む');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
 import {
   createCompleteNotebook,
   createInProgressNotebook,

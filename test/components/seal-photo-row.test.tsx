@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { getLiveRows, getRecord } from '@/lib/notebook';
-import { NOTEBOOK_LIMITS } from '@/lib/notebook-limits';
-import { getShrinePhotos } from '@/lib/photo-order';
+import { getLiveRows, getRecord } from '@/lib/notebook/notebook';
+import { NOTEBOOK_LIMITS } from '@/lib/notebook/notebook-limits';
+import { getShrinePhotos } from '@/lib/photo/photo-order';
 import { createJpegBytes } from '../fakes/photo-picker';
 import { createPhotoNotebook, repeatShrineId } from '../fixtures/photo-notebook';
 import { renderApp } from '../support/render-app';

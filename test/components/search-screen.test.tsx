@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
 import { createSampleRecord } from '../../dev/sample-notebooks';
 import { advanceTime, renderApp } from '../support/render-app';
 

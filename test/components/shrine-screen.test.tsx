@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { findShrine, getSources } from '@/lib/catalog';
-import { getLiveRows } from '@/lib/notebook';
-import { getToday } from '@/lib/visit-date';
+import { findShrine, getSources } from '@/lib/catalog/catalog';
+import { getToday } from '@/lib/dates/visit-date';
+import { getLiveRows } from '@/lib/notebook/notebook';
 import { createInProgressNotebook } from '../../dev/sample-notebooks';
 import { renderApp } from '../support/render-app';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { EMPTY_NOTEBOOK, getLiveRows, putRows } from '@/lib/notebook';
-import { getToday } from '@/lib/visit-date';
+import { getToday } from '@/lib/dates/visit-date';
+import { EMPTY_NOTEBOOK, getLiveRows, putRows } from '@/lib/notebook/notebook';
 import { createLargeNotebook, createSampleRecord, createSampleVisit } from '../../dev/sample-notebooks';
 import { getPlatformRole, renderApp } from '../support/render-app';
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { MAX_PHOTO_BYTES } from '@/lib/photo-limits';
-import type { SealPhoto } from '@/lib/rows';
+import type { SealPhoto } from '@/lib/notebook/rows';
+import { MAX_PHOTO_BYTES } from '@/lib/photo/photo-limits';
 import { createSampleRecord, createSampleUuid, createSampleVisit } from '../../dev/sample-notebooks';
 import { INVALID_ROWS, PHOTO_MERGES, RECORD_MERGES, VALID_ROWS, VISIT_MERGES } from '../fixtures/sync-vector-cases';
 import { startFakeBackend, startRealBackend, type Backend } from './backends';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, on } from 'node:events';
-import type { RowBatch } from '@/lib/rows';
+import type { RowBatch } from '@/lib/notebook/rows';
 import { EMPTY_BATCH } from '@/lib/sync/queue';
 import type { ApiOutcome } from '@/services/backup/api-outcome';
 import type { Backend } from './backends';

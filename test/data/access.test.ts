@@ -1,5 +1,5 @@
-import { getSources, SHRINES } from '@/lib/catalog';
-import type { Access } from '@/lib/catalog-types';
+import { getSources, SHRINES } from '@/lib/catalog/catalog';
+import type { Access } from '@/lib/catalog/catalog-types';
 import { findIds } from './catalog-helpers';
 
 function hasText({ transport, parking, approach, sealGuidance }: Access) {

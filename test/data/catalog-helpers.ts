@@ -1,4 +1,4 @@
-import type { LatLng } from '@/lib/catalog-types';
+import type { LatLng } from '@/lib/catalog/catalog-types';
 
 export const HIRAGANA_PATTERN = /^[ぁ-ゖー]+$/;
 

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { INNER_SHRINES, SHRINES } from '@/lib/catalog';
+import { INNER_SHRINES, SHRINES } from '@/lib/catalog/catalog';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/shippori-mincho/700Bold/ShipporiMincho_700Bold.ttf';
 const SUPPORTED_CHARACTERS = new Set(

@@ -1,4 +1,4 @@
-import { INNER_SHRINES, SHRINES } from '@/lib/catalog';
+import { INNER_SHRINES, SHRINES } from '@/lib/catalog/catalog';
 
 const PARAGRAPHS = [
   ...SHRINES.flatMap(({ note, access }) => [

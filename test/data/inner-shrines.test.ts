@@ -1,6 +1,6 @@
-import { findShrine, INNER_SHRINES } from '@/lib/catalog';
-import type { InnerShrine } from '@/lib/catalog-types';
-import { measureDistanceKm } from '@/lib/nearby-shrines';
+import { findShrine, INNER_SHRINES } from '@/lib/catalog/catalog';
+import type { InnerShrine } from '@/lib/catalog/catalog-types';
+import { measureDistanceKm } from '@/lib/catalog/nearby-shrines';
 import { findDuplicates, findIds, HIRAGANA_PATTERN } from './catalog-helpers';
 
 // The farthest site, 白山奥宮, is 33 km from its parent.

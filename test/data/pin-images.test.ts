@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import type { PinSize } from '@/lib/pin-layout';
+import type { PinSize } from '@/lib/map/pin-layout';
 import { drawPin, type PinKind } from '@/services/map/pin-drawing';
 import { PALETTES, type ColorScheme } from '@/tamagui.config';
 

@@ -1,5 +1,5 @@
-import { REGIONS } from '@/lib/catalog';
-import type { Region } from '@/lib/catalog-types';
+import { REGIONS } from '@/lib/catalog/catalog';
+import type { Region } from '@/lib/catalog/catalog-types';
 
 function listTileCells({ tileRow, tileCol, tileRowSpan, tileColSpan }: Region) {
   return Array.from(

@@ -1,5 +1,5 @@
 import { countBy, sortBy } from 'lodash-es';
-import { findRegion, REGIONS, SHRINES } from '@/lib/catalog';
+import { findRegion, REGIONS, SHRINES } from '@/lib/catalog/catalog';
 import { findDuplicates, findIds, HIRAGANA_PATTERN, isInJapan } from './catalog-helpers';
 
 // 五畿七道. The provinces of 新一の宮 follow the province that they were part of, or end the list.

@@ -1,5 +1,5 @@
 import { difference } from 'lodash-es';
-import { INNER_SHRINES, SHRINES, SOURCES } from '@/lib/catalog';
+import { INNER_SHRINES, SHRINES, SOURCES } from '@/lib/catalog/catalog';
 import { findDuplicates, findIds } from './catalog-helpers';
 
 const SOURCE_IDS = SOURCES.map((source) => source.id);

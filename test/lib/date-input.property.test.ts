@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatDateInput, parseDateInput } from '@/lib/date-input';
-import { isValidDate, splitDate } from '@/lib/visit-date';
+import { isValidDate, splitDate } from '@/lib/dates/visit-date';
 
 fc.configureGlobal({ seed: 109, numRuns: 500 });
 

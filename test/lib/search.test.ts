@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { REGIONS, SHRINES } from '@/lib/catalog';
+import { REGIONS, SHRINES } from '@/lib/catalog/catalog';
 import { searchShrines } from '@/lib/search';
-import { highlightMatch } from '@/lib/search-highlight';
-import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search-suggestions';
+import { highlightMatch } from '@/lib/search/search-highlight';
+import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search/search-suggestions';
 import searchCases from '../fixtures/search-cases.json';
 
 const searchIds = (query: string) => searchShrines(query).map(({ shrine }) => shrine.id);

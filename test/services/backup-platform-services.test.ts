@@ -44,14 +44,24 @@ test("a photo is uploaded as React Native's file part", async () => {
   expect(adapter.mock.calls[0]?.[0]).toMatchObject({ method: 'put', url: '/photos/photo-id' });
 });
 
-test('the live connection uses wss and sends the token as a message', () => {
-  const socket = { send: jest.fn(), onopen: () => undefined };
-  const createSocket = jest.fn(() => socket);
-  Object.assign(globalThis, { WebSocket: createSocket });
+describe('the live connection', () => {
+  function openConnection() {
+    const socket = { send: jest.fn(), onopen: () => undefined };
+    const createSocket = jest.fn(() => socket);
+    Object.assign(globalThis, { WebSocket: createSocket });
+    createServices().openLiveConnection('token', { onChange: jest.fn(), onClose: jest.fn() });
+    return { socket, createSocket };
+  }
 
-  createServices().openLiveConnection('token', { onChange: jest.fn(), onClose: jest.fn() });
-  socket.onopen();
+  test('uses wss', () => {
+    expect(openConnection().createSocket).toHaveBeenCalledWith('wss://api.test/v1/sync/changes');
+  });
 
-  expect(createSocket).toHaveBeenCalledWith('wss://api.test/v1/sync/changes');
-  expect(socket.send).toHaveBeenCalledWith('token');
+  test('sends the token as a message', () => {
+    const { socket } = openConnection();
+
+    socket.onopen();
+
+    expect(socket.send).toHaveBeenCalledWith('token');
+  });
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
 import type { SaveOptions } from 'expo-image-manipulator';
-import { MAX_PHOTO_BYTES } from '@/lib/photo-limits';
+import { MAX_PHOTO_BYTES } from '@/lib/photo/photo-limits';
 import { nativePhotoPicker } from '@/services/photo-picker';
 import { createJpegBytes } from '../fakes/photo-picker';
 

@@ -1,5 +1,5 @@
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
-import { NOTEBOOK_LIMITS } from '@/lib/notebook-limits';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
+import { NOTEBOOK_LIMITS } from '@/lib/notebook/notebook-limits';
 import { createNotebookStore, NOTEBOOK_KEY } from '@/store/notebook-store';
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { createSampleRecord, createSampleVisit } from '../../dev/sample-notebooks';

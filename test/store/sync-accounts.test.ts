@@ -1,4 +1,4 @@
-import { EMPTY_NOTEBOOK } from '@/lib/notebook';
+import { EMPTY_NOTEBOOK } from '@/lib/notebook/notebook';
 import { createFakeServer } from '../../dev/backup/fake-server';
 import { advanceTimers, createDevice, createDevicePair, createSignedInDevice } from './sync-device';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import maxBy from 'lodash-es/maxBy';
-import { FLAGS, type RowBatch } from '@/lib/rows';
+import { FLAGS, type RowBatch } from '@/lib/notebook/rows';
 import { MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { createFakeServer } from '../../dev/backup/fake-server';
 import type { Fault } from '../../dev/backup/fake-transport';

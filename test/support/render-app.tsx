@@ -2,7 +2,7 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { AppProviders } from '@/components/shell/app-providers';
-import type { Notebook } from '@/lib/notebook';
+import type { Notebook } from '@/lib/notebook/notebook';
 import { createNotebookStore } from '@/store/notebook-store';
 import { FakeDialogHost } from '../../dev/fakes/dialogs';
 import { createTestServices, type TestServices } from './test-services';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Notebook } from '@/lib/notebook';
+import type { Notebook } from '@/lib/notebook/notebook';
 import type { Services } from '@/services/services';
 import { createFakeBackupServices } from '../../dev/backup/fake-backup';
 import { FakeDatePicker } from '../../dev/fakes/date-picker';

@@ -1,5 +1,5 @@
 import { describeSaveFailure } from '@/hooks/use-save-changes';
-import { findShrine } from '@/lib/catalog';
+import { findShrine } from '@/lib/catalog/catalog';
 import type { ErrorCode } from '@/services/backup/api-outcome';
 import type { SignInFailure } from '@/store/sync/account-actions';
 import type { SyncFailure } from '@/store/sync/sync-failure';

@@ -13,11 +13,11 @@ import { useServices } from '@/hooks/use-app-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useToday } from '@/hooks/use-today';
-import { EMPTY_DRAFT, getCheckedRows, reduceDraft } from '@/lib/bulk-draft';
-import { buildBulkChanges, parseDraft } from '@/lib/bulk-entry';
-import { SHRINES } from '@/lib/catalog';
+import { EMPTY_DRAFT, getCheckedRows, reduceDraft } from '@/lib/bulk-entry/bulk-draft';
+import { buildBulkChanges, parseDraft } from '@/lib/bulk-entry/bulk-entry';
+import { SHRINES } from '@/lib/catalog/catalog';
 import { searchShrines } from '@/lib/search';
-import { isBlankQuery } from '@/lib/search-query';
+import { isBlankQuery } from '@/lib/search/search-query';
 import { BulkList } from './bulk-list';
 import { BulkOptions, type ScopeName } from './bulk-options';
 

@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 import { CardList, type CardGroup, type CardListHandle } from '@/components/ui/card-list';
 import { ListHeading } from '@/components/ui/list-heading';
 import { useToday } from '@/hooks/use-today';
-import { findPreviousDate, type BulkDraft, type DraftAction } from '@/lib/bulk-draft';
-import { groupByRegion } from '@/lib/catalog';
-import type { Shrine } from '@/lib/catalog-types';
+import { findPreviousDate, type BulkDraft, type DraftAction } from '@/lib/bulk-entry/bulk-draft';
+import { groupByRegion } from '@/lib/catalog/catalog';
+import type { Shrine } from '@/lib/catalog/catalog-types';
 import { BulkRow } from './bulk-row';
 
 type Props = {

@@ -6,11 +6,11 @@ import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Shrine } from '@/lib/catalog-types';
-import { describeFlags } from '@/lib/flags';
-import type { Flags } from '@/lib/rows';
-import { formatProvinceAndPrefecture } from '@/lib/shrine-labels';
-import { formatDate } from '@/lib/visit-date';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { formatProvinceAndPrefecture } from '@/lib/catalog/shrine-labels';
+import { formatDate } from '@/lib/dates/visit-date';
+import { describeFlags } from '@/lib/notebook/flags';
+import type { Flags } from '@/lib/notebook/rows';
 
 const CHECKBOX_SIZE = 26;
 const CHECKBOX_GAP = 12;

@@ -5,9 +5,9 @@ import { CappedText } from '@/components/ui/capped-text';
 import { Touchable } from '@/components/ui/touchable';
 import { useProgress } from '@/hooks/use-notebook';
 import { usePalette } from '@/hooks/use-palette';
-import { getRegionShrines } from '@/lib/catalog';
-import type { Region } from '@/lib/catalog-types';
-import { describeProgress, isComplete } from '@/lib/progress';
+import { getRegionShrines } from '@/lib/catalog/catalog';
+import type { Region } from '@/lib/catalog/catalog-types';
+import { describeProgress, isComplete } from '@/lib/notebook/progress';
 import { TILE_SHADOW } from '@/tamagui.config';
 import { openRegion } from './open-region';
 

@@ -5,7 +5,7 @@ import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListHeading } from '@/components/ui/list-heading';
 import { useFlaggedShrines } from '@/hooks/use-notebook';
-import { groupByRegion } from '@/lib/catalog';
+import { groupByRegion } from '@/lib/catalog/catalog';
 
 export function WantedListScreen(): ReactElement {
   const shrines = useFlaggedShrines('wanted');

@@ -1,5 +1,5 @@
 import type { Tone } from '@/components/ui/tone';
-import type { Claim } from '@/lib/catalog-types';
+import type { Claim } from '@/lib/catalog/catalog-types';
 
 export const CERTAINTY_APPEARANCES: Record<Claim['certainty'], { label: string; tone: Tone; description: string }> = {
   established: { label: '定説', tone: 'positive', description: '記録や現状から確かめられること' },

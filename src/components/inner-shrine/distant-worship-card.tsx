@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { BodyText, MinchoText } from '@/components/ui/text';
-import type { DistantWorship } from '@/lib/catalog-types';
+import type { DistantWorship } from '@/lib/catalog/catalog-types';
 
 export function DistantWorshipCard({ distantWorship }: { distantWorship: DistantWorship }): ReactElement {
   return (

@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
-import type { Claim } from '@/lib/catalog-types';
+import type { Claim } from '@/lib/catalog/catalog-types';
 import { CERTAINTY_APPEARANCES } from './certainty';
 
 export function HistorySection({ claims }: { claims: readonly Claim[] }): ReactElement {

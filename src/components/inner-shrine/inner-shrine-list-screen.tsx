@@ -4,8 +4,8 @@ import { CardList } from '@/components/ui/card-list';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { ListHeading } from '@/components/ui/list-heading';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/screen-layout';
-import { findShrine, groupByRegion, INNER_SHRINES } from '@/lib/catalog';
-import type { InnerShrine } from '@/lib/catalog-types';
+import { findShrine, groupByRegion, INNER_SHRINES } from '@/lib/catalog/catalog';
+import type { InnerShrine } from '@/lib/catalog/catalog-types';
 import { InnerShrineRow } from './inner-shrine-row';
 import { getReachabilityAppearance, REACHABILITY_APPEARANCES } from './reachability';
 

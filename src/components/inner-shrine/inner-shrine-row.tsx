@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { InnerShrine } from '@/lib/catalog-types';
+import type { InnerShrine } from '@/lib/catalog/catalog-types';
 import { getReachabilityAppearance, UNKNOWN_TIME_LABEL } from './reachability';
 
 type Props = { innerShrine: InnerShrine; overline?: string };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { getInnerShrines } from '@/lib/catalog';
+import { getInnerShrines } from '@/lib/catalog/catalog';
 import { InnerShrineRow } from './inner-shrine-row';
 
 export function InnerShrineSection({ shrineId }: { shrineId: string }): ReactElement | null {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { TONE_COLORS } from '@/components/ui/tone';
-import type { InnerShrine } from '@/lib/catalog-types';
+import type { InnerShrine } from '@/lib/catalog/catalog-types';
 import { getReachabilityAppearance, UNKNOWN_TIME_LABEL } from './reachability';
 
 /** The time stands beside the status, and moves below it when the two do not fit one line. */

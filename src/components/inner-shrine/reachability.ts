@@ -5,7 +5,7 @@ import Fence from 'lucide-react-native/icons/fence';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { Tone } from '@/components/ui/tone';
-import type { InnerShrine, Reachability } from '@/lib/catalog-types';
+import type { InnerShrine, Reachability } from '@/lib/catalog/catalog-types';
 
 type Appearance = { label: string; tone: Tone; icon: LucideIcon };
 

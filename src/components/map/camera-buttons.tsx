@@ -7,8 +7,8 @@ import { ActivityIndicator } from 'react-native';
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { RoundButton } from '@/components/ui/round-button';
 import { usePalette } from '@/hooks/use-palette';
-import type { Rectangle } from '@/lib/label-layout';
-import type { Size } from '@/lib/map-camera';
+import type { Rectangle } from '@/lib/map/label-layout';
+import type { Size } from '@/lib/map/map-camera';
 import { CONTROL_SIZE, SCREEN_PADDING } from '@/tamagui.config';
 import { CONTROL_GAP } from './map-top-bar';
 

@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
-import type { LatLng } from '@/lib/catalog-types';
-import { buildAppleMapsUrl, buildGeoUrl, buildGoogleMapsUrl } from '@/lib/map-links';
+import type { LatLng } from '@/lib/catalog/catalog-types';
+import { buildAppleMapsUrl, buildGeoUrl, buildGoogleMapsUrl } from '@/lib/map/map-links';
 
 // The buttons share a row, and take one each when the text is too large for that.
 const BUTTON_STYLE = { flexGrow: 1 };

@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useServices } from '@/hooks/use-app-context';
 import { useColorSchemeName } from '@/hooks/use-palette';
 import type { TileStatus } from '@/hooks/use-tile-status';
-import type { Camera } from '@/lib/map-camera';
+import type { Camera } from '@/lib/map/map-camera';
 import type { MapHandle, MapViewProps } from '@/services/map/map-service';
 import { OutlineMap } from './outline/outline-map';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SHRINES } from '@/lib/catalog';
+import { SHRINES } from '@/lib/catalog/catalog';
 import { MapScreenLayout } from './map-screen-layout';
 
 const COLLAPSED_DETENT = 0.26;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ShrineRow } from '@/components/shrine/shrine-row';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import type { Shrine } from '@/lib/catalog-types';
-import { findNearbyShrines, formatDistance } from '@/lib/nearby-shrines';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { findNearbyShrines, formatDistance } from '@/lib/catalog/nearby-shrines';
 
 export function NearbyShrines({ shrine }: { shrine: Shrine }): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
-import { findRegion, getRegionShrines } from '@/lib/catalog';
+import { findRegion, getRegionShrines } from '@/lib/catalog/catalog';
 import { MapScreenLayout } from './map-screen-layout';
 
 const COLLAPSED_DETENT = 0.4;

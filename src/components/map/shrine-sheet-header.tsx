@@ -4,9 +4,9 @@ import { FilterChips } from '@/components/ui/filter-chips';
 import type { Choice } from '@/components/ui/segmented-control';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { useProgress } from '@/hooks/use-notebook';
-import type { Shrine } from '@/lib/catalog-types';
-import { describeProgress } from '@/lib/progress';
-import type { ShrineFilter } from '@/lib/shrine-filter';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { describeProgress } from '@/lib/notebook/progress';
+import type { ShrineFilter } from '@/lib/notebook/shrine-filter';
 
 const FILTER_CHOICES: Choice<ShrineFilter>[] = [
   { value: 'all', label: 'すべて' },

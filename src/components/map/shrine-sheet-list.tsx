@@ -7,10 +7,10 @@ import { useFloatingBottomOffset } from '@/components/ui/screen-layout';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useProgress } from '@/hooks/use-notebook';
-import { getRegionShrines, groupByRegion } from '@/lib/catalog';
-import type { Region, Shrine } from '@/lib/catalog-types';
-import { describeProgress } from '@/lib/progress';
-import type { ShrineFilter } from '@/lib/shrine-filter';
+import { getRegionShrines, groupByRegion } from '@/lib/catalog/catalog';
+import type { Region, Shrine } from '@/lib/catalog/catalog-types';
+import { describeProgress } from '@/lib/notebook/progress';
+import type { ShrineFilter } from '@/lib/notebook/shrine-filter';
 
 type Item = Region | Shrine;
 

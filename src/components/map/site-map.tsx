@@ -2,7 +2,7 @@ import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
 import { useTileStatus } from '@/hooks/use-tile-status';
-import type { LatLng } from '@/lib/catalog-types';
+import type { LatLng } from '@/lib/catalog/catalog-types';
 import type { MapPin } from '@/services/map/map-service';
 import { MapSurface } from './map-surface';
 import { TileNotice } from './tile-notice';

@@ -1,7 +1,7 @@
 import { useDeferredNotebook } from '@/hooks/use-notebook';
-import type { Shrine } from '@/lib/catalog-types';
-import { describeFlags, getShrineState } from '@/lib/flags';
-import { layOutPins } from '@/lib/pin-layout';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { layOutPins } from '@/lib/map/pin-layout';
+import { describeFlags, getShrineState } from '@/lib/notebook/flags';
 import type { MapPin } from '@/services/map/map-service';
 
 export type ShrinePin = MapPin & { isCrowded: boolean };

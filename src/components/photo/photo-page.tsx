@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
-import type { BookPhoto } from '@/lib/photo-order';
+import type { BookPhoto } from '@/lib/photo/photo-order';
 import { ViewerMessage } from './viewer-message';
 
 type Props = { photo: BookPhoto; isCurrent: boolean };

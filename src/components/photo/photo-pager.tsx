@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
-import type { BookPhoto } from '@/lib/photo-order';
+import type { BookPhoto } from '@/lib/photo/photo-order';
 import { PhotoPage } from './photo-page';
 
 const MOUNTED_PAGE_COUNT = 3;

@@ -5,7 +5,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useNotebook } from '@/hooks/use-notebook';
-import { listBookPhotos, resolvePhotoIndex, type PhotoSelection } from '@/lib/photo-order';
+import { listBookPhotos, resolvePhotoIndex, type PhotoSelection } from '@/lib/photo/photo-order';
 import { PhotoPager } from './photo-pager';
 import { ViewerHeader } from './viewer-header';
 import { ViewerMessage } from './viewer-message';

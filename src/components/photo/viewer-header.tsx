@@ -7,8 +7,8 @@ import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Shrine } from '@/lib/catalog-types';
-import { formatProvinceAndPrefecture } from '@/lib/shrine-labels';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { formatProvinceAndPrefecture } from '@/lib/catalog/shrine-labels';
 import { VIEWER_BUTTON_SIZE, ViewerBar, ViewerButton } from './viewer-bar';
 
 type Props = { shrine: Shrine | undefined; onClose: () => void };

@@ -9,7 +9,7 @@ import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { useSaveChanges } from '@/hooks/use-save-changes';
-import { deletePhoto } from '@/lib/photo-edits';
+import { deletePhoto } from '@/lib/photo/photo-edits';
 import { ViewerBar, ViewerButton } from './viewer-bar';
 
 type Props = {

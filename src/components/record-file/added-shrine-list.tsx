@@ -5,9 +5,9 @@ import { ShrineName } from '@/components/shrine/shrine-name';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
-import { FLAG_LABELS } from '@/lib/flags';
-import type { ShrineAdditions } from '@/lib/import-summary';
-import { FLAGS } from '@/lib/rows';
+import { FLAG_LABELS } from '@/lib/notebook/flags';
+import { FLAGS } from '@/lib/notebook/rows';
+import type { ShrineAdditions } from '@/lib/record-file/import-summary';
 
 /** What an import adds to each shrine. */
 export function AddedShrineList({ shrines }: { shrines: readonly ShrineAdditions[] }): ReactElement {

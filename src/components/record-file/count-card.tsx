@@ -8,9 +8,9 @@ import { GroupedList } from '@/components/ui/card';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { Icon } from '@/components/ui/icon';
 import { BodyText, MinchoText } from '@/components/ui/text';
-import { FLAG_LABELS } from '@/lib/flags';
-import type { AdditionCounts } from '@/lib/import-summary';
-import { FLAGS } from '@/lib/rows';
+import { FLAG_LABELS } from '@/lib/notebook/flags';
+import { FLAGS } from '@/lib/notebook/rows';
+import type { AdditionCounts } from '@/lib/record-file/import-summary';
 
 type Props = { fileName: string; counts: AdditionCounts };
 

@@ -1,8 +1,8 @@
-import { findShrine } from '@/lib/catalog';
-import { IMPORT_SIZE_LIMIT_MB, type ImportRefusal, type InvalidRowRefusal } from '@/lib/import-file';
-import type { ImportedField } from '@/lib/import-rows';
-import { NOTE_LENGTH_LIMIT } from '@/lib/note';
-import { EARLIEST_YEAR } from '@/lib/visit-date';
+import { findShrine } from '@/lib/catalog/catalog';
+import { EARLIEST_YEAR } from '@/lib/dates/visit-date';
+import { NOTE_LENGTH_LIMIT } from '@/lib/notebook/note';
+import { IMPORT_SIZE_LIMIT_MB, type ImportRefusal, type InvalidRowRefusal } from '@/lib/record-file/import-file';
+import type { ImportedField } from '@/lib/record-file/import-rows';
 
 export type RefusalText = { title: string; message: string };
 

@@ -14,10 +14,10 @@ import { StatusBanner } from '@/components/ui/status-banner';
 import { TextButton } from '@/components/ui/text-button';
 import { useServices } from '@/hooks/use-app-context';
 import { useNotebook } from '@/hooks/use-notebook';
-import { formatExportFileName, selectExportedRows, serializeExport } from '@/lib/export-file';
-import { isEmptySummary, summarizeImport } from '@/lib/import-summary';
-import { EMPTY_NOTEBOOK } from '@/lib/notebook';
-import { getToday } from '@/lib/visit-date';
+import { getToday } from '@/lib/dates/visit-date';
+import { EMPTY_NOTEBOOK } from '@/lib/notebook/notebook';
+import { formatExportFileName, selectExportedRows, serializeExport } from '@/lib/record-file/export-file';
+import { isEmptySummary, summarizeImport } from '@/lib/record-file/import-summary';
 import { CountCard } from './count-card';
 
 type ExportStatus = 'idle' | 'sharing' | 'shared' | 'failed';

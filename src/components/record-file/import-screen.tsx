@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/section';
 import { StatusBanner } from '@/components/ui/status-banner';
 import { BodyText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import type { ImportSummary } from '@/lib/import-summary';
+import type { ImportSummary } from '@/lib/record-file/import-summary';
 import { AddedShrineList } from './added-shrine-list';
 import { CountCard } from './count-card';
 import { useRecordImport } from './use-record-import';

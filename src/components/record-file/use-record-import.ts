@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useServices, useStores } from '@/hooks/use-app-context';
 import { describeSaveFailure, useSaveChanges } from '@/hooks/use-save-changes';
-import type { ExportedRows } from '@/lib/export-file';
-import { readImportFile } from '@/lib/import-file';
-import { buildImportChanges } from '@/lib/import-merge';
-import { isEmptySummary, summarizeImport, type ImportSummary } from '@/lib/import-summary';
-import { putRows, type Notebook } from '@/lib/notebook';
-import { findExceededLimit } from '@/lib/notebook-limits';
+import { putRows, type Notebook } from '@/lib/notebook/notebook';
+import { findExceededLimit } from '@/lib/notebook/notebook-limits';
+import type { ExportedRows } from '@/lib/record-file/export-file';
+import { readImportFile } from '@/lib/record-file/import-file';
+import { buildImportChanges } from '@/lib/record-file/import-merge';
+import { isEmptySummary, summarizeImport, type ImportSummary } from '@/lib/record-file/import-summary';
 import type { PickedFile } from '@/services/files';
 import { describeImportRefusal, type RefusalText } from './describe-import-refusal';
 

@@ -4,10 +4,10 @@ import { ProvinceSeal } from '@/components/shrine/province-seal';
 import { Card, Divider } from '@/components/ui/card';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { useNotebook } from '@/hooks/use-notebook';
-import { SHRINES } from '@/lib/catalog';
-import { formatEraYear } from '@/lib/japanese-era';
-import { buildTimeline, getDateRange } from '@/lib/timeline';
-import { formatDate } from '@/lib/visit-date';
+import { SHRINES } from '@/lib/catalog/catalog';
+import { formatEraYear } from '@/lib/dates/japanese-era';
+import { formatDate } from '@/lib/dates/visit-date';
+import { buildTimeline, getDateRange } from '@/lib/notebook/timeline';
 
 /** The 満願 page, shown once every shrine is visited. */
 export function CompletionCard(): ReactElement {

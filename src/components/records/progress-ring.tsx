@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { CappedText } from '@/components/ui/capped-text';
 import { MinchoText } from '@/components/ui/text';
 import { usePalette } from '@/hooks/use-palette';
-import { describeProgress, type Progress } from '@/lib/progress';
+import { describeProgress, type Progress } from '@/lib/notebook/progress';
 
 const SIZE = 108;
 const OUTER_RADIUS = SIZE / 2 - 1;

@@ -14,9 +14,9 @@ import { SegmentedControl, type Choice } from '@/components/ui/segmented-control
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { useNotebook } from '@/hooks/use-notebook';
-import { SHRINES } from '@/lib/catalog';
-import { getLiveRows } from '@/lib/notebook';
-import { countProgress, isComplete } from '@/lib/progress';
+import { SHRINES } from '@/lib/catalog/catalog';
+import { getLiveRows } from '@/lib/notebook/notebook';
+import { countProgress, isComplete } from '@/lib/notebook/progress';
 import { CompletionCard } from './completion-card';
 import { renderRecordsRow, useRecordGroups, type RecordsView } from './record-groups';
 import { SummaryCard } from './summary-card';

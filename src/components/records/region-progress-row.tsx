@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/icon';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useProgress } from '@/hooks/use-notebook';
-import { getRegionShrines } from '@/lib/catalog';
-import type { Region } from '@/lib/catalog-types';
-import { describeProgress } from '@/lib/progress';
+import { getRegionShrines } from '@/lib/catalog/catalog';
+import type { Region } from '@/lib/catalog/catalog-types';
+import { describeProgress } from '@/lib/notebook/progress';
 
 export function RegionProgressRow({ region }: { region: Region }): ReactElement {
   const progress = useProgress(getRegionShrines(region.id));

@@ -11,12 +11,12 @@ import { useContentWidth } from '@/components/ui/screen-layout';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useNotebook, useProgress, useShrineRecord } from '@/hooks/use-notebook';
-import { getRegionShrines } from '@/lib/catalog';
-import type { Region, Shrine } from '@/lib/catalog-types';
-import { describeFlags, getShrineState } from '@/lib/flags';
-import { getShrinePhotos } from '@/lib/photo-order';
-import { isComplete } from '@/lib/progress';
-import { formatCaptionName, formatProvinceStem } from '@/lib/shrine-labels';
+import { getRegionShrines } from '@/lib/catalog/catalog';
+import type { Region, Shrine } from '@/lib/catalog/catalog-types';
+import { formatCaptionName, formatProvinceStem } from '@/lib/catalog/shrine-labels';
+import { describeFlags, getShrineState } from '@/lib/notebook/flags';
+import { isComplete } from '@/lib/notebook/progress';
+import { getShrinePhotos } from '@/lib/photo/photo-order';
 
 export const SEALS_PER_ROW = 4;
 const SIDE_PADDING = 6;

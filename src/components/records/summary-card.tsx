@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { useProgress } from '@/hooks/use-notebook';
-import { SHRINES } from '@/lib/catalog';
+import { SHRINES } from '@/lib/catalog/catalog';
 import { ProgressRing } from './progress-ring';
 
 export function SummaryCard(): ReactElement {

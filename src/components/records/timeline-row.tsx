@@ -9,11 +9,11 @@ import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { openUndatedVisitEditor, openVisitEditor } from '@/components/visit/open-visit-editor';
 import { useShrineRecord } from '@/hooks/use-notebook';
-import type { Shrine } from '@/lib/catalog-types';
-import { getShrineState } from '@/lib/flags';
-import type { Visit } from '@/lib/rows';
-import { formatProvinceAndPrefecture, formatProvinceStem } from '@/lib/shrine-labels';
-import { formatMonthAndDay, formatVisitDate } from '@/lib/visit-date';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { formatProvinceAndPrefecture, formatProvinceStem } from '@/lib/catalog/shrine-labels';
+import { formatMonthAndDay, formatVisitDate } from '@/lib/dates/visit-date';
+import { getShrineState } from '@/lib/notebook/flags';
+import type { Visit } from '@/lib/notebook/rows';
 
 type Props = { shrine: Shrine; visit?: Visit };
 

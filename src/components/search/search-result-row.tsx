@@ -3,10 +3,10 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ShrineRow } from '@/components/shrine/shrine-row';
 import { BodyText } from '@/components/ui/text';
+import { formatProvinceAndPrefecture } from '@/lib/catalog/shrine-labels';
 import type { SearchMatch, SearchResult } from '@/lib/search';
-import { highlightMatch } from '@/lib/search-highlight';
-import type { SearchFieldName } from '@/lib/search-index';
-import { formatProvinceAndPrefecture } from '@/lib/shrine-labels';
+import { highlightMatch } from '@/lib/search/search-highlight';
+import type { SearchFieldName } from '@/lib/search/search-index';
 
 const FIELD_LABELS: Record<SearchFieldName, string> = {
   name: '社名',

@@ -6,9 +6,9 @@ import { useContentPadding } from '@/components/ui/screen-layout';
 import { Section } from '@/components/ui/section';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { REGIONS } from '@/lib/catalog';
-import type { Region } from '@/lib/catalog-types';
-import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search-suggestions';
+import { REGIONS } from '@/lib/catalog/catalog';
+import type { Region } from '@/lib/catalog/catalog-types';
+import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search/search-suggestions';
 import { SECTION_GAP } from '@/tamagui.config';
 
 type Props = { onSelect: (query: string) => void };

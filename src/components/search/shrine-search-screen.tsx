@@ -5,7 +5,7 @@ import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/screen-layout';
 import { TextButton } from '@/components/ui/text-button';
-import { isBlankQuery } from '@/lib/search-query';
+import { isBlankQuery } from '@/lib/search/search-query';
 import { SearchField } from './search-field';
 import { SEARCH_PLACEHOLDER } from './search-link';
 import { SearchResultList } from './search-result-list';

@@ -9,7 +9,7 @@ import { ProseSection } from '@/components/ui/prose-section';
 import { ScreenScrollView } from '@/components/ui/screen-layout';
 import { Section } from '@/components/ui/section';
 import { useStores } from '@/hooks/use-app-context';
-import { INNER_SHRINES, SHRINES, SOURCES } from '@/lib/catalog';
+import { INNER_SHRINES, SHRINES, SOURCES } from '@/lib/catalog/catalog';
 
 const CHANGE_WARNING =
   '交通、登山道、御朱印の受付は変わることがあります。お出かけの前に、神社や交通機関、自治体の最新の案内を確かめてください。';

@@ -8,7 +8,7 @@ import { ExternalMapLinks } from '@/components/map/external-map-links';
 import { GroupedList } from '@/components/ui/card';
 import { FactRow } from '@/components/ui/fact-row';
 import { Section } from '@/components/ui/section';
-import type { Shrine } from '@/lib/catalog-types';
+import type { Shrine } from '@/lib/catalog/catalog-types';
 
 /** The verified access facts, then the links to map apps. An unverified shrine has only the links. */
 export function AccessSection({ shrine }: { shrine: Shrine }): ReactElement {

@@ -8,9 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useShrineRecord } from '@/hooks/use-notebook';
-import type { Shrine } from '@/lib/catalog-types';
-import { getShrineState } from '@/lib/flags';
-import { formatProvinceStem } from '@/lib/shrine-labels';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { formatProvinceStem } from '@/lib/catalog/shrine-labels';
+import { getShrineState } from '@/lib/notebook/flags';
 import { ProvinceSeal } from './province-seal';
 
 const LIFTED_SCALE = 1.45;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { BodyText, MinchoText } from '@/components/ui/text';
-import type { NamedReading } from '@/lib/catalog-types';
+import type { NamedReading } from '@/lib/catalog/catalog-types';
 
 export function DeitySection({ deities }: { deities: readonly NamedReading[] }): ReactElement {
   return (

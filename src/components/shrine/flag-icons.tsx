@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
-import type { Flag, Flags } from '@/lib/rows';
+import type { Flag, Flags } from '@/lib/notebook/rows';
 import type { ColorName } from '@/tamagui.config';
 
 export const FLAG_APPEARANCES: Record<Flag, { icon: LucideIcon; color: ColorName }> = {

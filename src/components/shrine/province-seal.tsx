@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
-import type { ShrineState } from '@/lib/flags';
+import type { ShrineState } from '@/lib/notebook/flags';
 import { MINCHO_FONT_FAMILY, type ColorName } from '@/tamagui.config';
 
 const SEAL_COLORS: Record<ShrineState, { fill?: ColorName; text: ColorName }> = {

@@ -6,8 +6,8 @@ import { FittedTitle } from '@/components/ui/fitted-title';
 import { Icon } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/screen-layout';
 import { BodyText } from '@/components/ui/text';
-import type { Shrine } from '@/lib/catalog-types';
-import { formatAddress, formatDesignation, splitNameIntoLines } from '@/lib/shrine-labels';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { formatAddress, formatDesignation, splitNameIntoLines } from '@/lib/catalog/shrine-labels';
 import { FONT_SIZES } from '@/tamagui.config';
 import { AnimatedSeal } from './animated-seal';
 

@@ -1,7 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import type { ComponentProps, ReactElement } from 'react';
 import { MinchoText } from '@/components/ui/text';
-import { splitNameIntoLines } from '@/lib/shrine-labels';
+import { splitNameIntoLines } from '@/lib/catalog/shrine-labels';
 
 type Props = { name: string; isCentered?: boolean } & Pick<ComponentProps<typeof MinchoText>, 'fontSize' | 'color'>;
 

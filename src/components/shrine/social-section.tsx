@@ -6,7 +6,7 @@ import { GroupedList } from '@/components/ui/card';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
-import type { Shrine, Social } from '@/lib/catalog-types';
+import type { Shrine, Social } from '@/lib/catalog/catalog-types';
 import { useOpenWebPage } from './use-open-web-page';
 
 const SOCIAL_LABELS: Record<Social['kind'], string> = {

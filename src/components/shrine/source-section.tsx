@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { getSources } from '@/lib/catalog';
-import type { Source } from '@/lib/catalog-types';
+import { getSources } from '@/lib/catalog/catalog';
+import type { Source } from '@/lib/catalog/catalog-types';
 import { useOpenWebPage } from './use-open-web-page';
 
 const COLLAPSED_SOURCE_COUNT = 3;

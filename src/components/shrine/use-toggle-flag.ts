@@ -2,11 +2,11 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { dismissToast, showToast } from '@/components/ui/toast';
 import { useServices, useStores } from '@/hooks/use-app-context';
 import { useSaveChanges } from '@/hooks/use-save-changes';
-import { setFlags } from '@/lib/flags';
-import { getLiveRows, getRecord } from '@/lib/notebook';
-import type { Flag } from '@/lib/rows';
-import { formatDate, getToday } from '@/lib/visit-date';
-import { saveVisit } from '@/lib/visit-edits';
+import { formatDate, getToday } from '@/lib/dates/visit-date';
+import { setFlags } from '@/lib/notebook/flags';
+import { getLiveRows, getRecord } from '@/lib/notebook/notebook';
+import type { Flag } from '@/lib/notebook/rows';
+import { saveVisit } from '@/lib/notebook/visit-edits';
 
 /** Returns the handler of the three toggles, with the confirmation and the offer to record today's date. */
 export function useToggleFlag(shrineId: string): (flag: Flag) => Promise<void> {

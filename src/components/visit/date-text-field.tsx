@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { FieldError, TextField } from '@/components/ui/text-field';
 import type { DateFieldState } from '@/hooks/use-date-field';
-import { formatDateReading } from '@/lib/date-reading';
+import { formatDateReading } from '@/lib/dates/date-reading';
 import type { ColorName } from '@/tamagui.config';
 
 const DATE_EXAMPLES = '例：令和元年5月3日、R1.5.3、2019/5';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { useServices } from '@/hooks/use-app-context';
 import { usePalette } from '@/hooks/use-palette';
-import { formatDate } from '@/lib/visit-date';
+import { formatDate } from '@/lib/dates/visit-date';
 import type { PickerProps } from './period-pickers';
 import { PickerNotice } from './picker-notice';
 

@@ -1,7 +1,7 @@
 import range from 'lodash-es/range';
 import { useState, type ReactElement } from 'react';
-import { formatEraYear } from '@/lib/japanese-era';
-import { EARLIEST_YEAR, isFutureDate, joinDate, splitDate } from '@/lib/visit-date';
+import { formatEraYear } from '@/lib/dates/japanese-era';
+import { EARLIEST_YEAR, isFutureDate, joinDate, splitDate } from '@/lib/dates/visit-date';
 import { PeriodGrid } from './period-grid';
 
 const YEARS_PER_PAGE = 12;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { CappedText } from '@/components/ui/capped-text';
 import { useDateField } from '@/hooks/use-date-field';
-import type { VisitFormValues } from '@/lib/visit-form';
+import type { VisitFormValues } from '@/lib/notebook/visit-form';
 import { DateSelector } from './date-selector';
 import { DateTextField } from './date-text-field';
 

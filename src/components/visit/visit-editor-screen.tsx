@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { useNotebook } from '@/hooks/use-notebook';
-import { findShrine } from '@/lib/catalog';
+import { findShrine } from '@/lib/catalog/catalog';
 import { VisitEditor } from './visit-editor';
 
 type Params = { shrineId?: string; visitId?: string; undated?: string };

@@ -9,10 +9,10 @@ import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useNotebook } from '@/hooks/use-notebook';
-import { formatEraYear } from '@/lib/japanese-era';
-import type { Visit } from '@/lib/rows';
-import { getShrineVisits } from '@/lib/shrine-visits';
-import { formatVisitDate } from '@/lib/visit-date';
+import { formatEraYear } from '@/lib/dates/japanese-era';
+import { formatVisitDate } from '@/lib/dates/visit-date';
+import type { Visit } from '@/lib/notebook/rows';
+import { getShrineVisits } from '@/lib/notebook/shrine-visits';
 import { openVisitEditor } from './open-visit-editor';
 
 /** Keeps the guide within reach for someone who visits the same shrine every month. */

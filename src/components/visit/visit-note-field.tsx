@@ -4,8 +4,8 @@ import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
 import { FieldError, TextField } from '@/components/ui/text-field';
-import { countNoteLength, NOTE_LENGTH_LIMIT } from '@/lib/note';
-import type { VisitFormValues } from '@/lib/visit-form';
+import { countNoteLength, NOTE_LENGTH_LIMIT } from '@/lib/notebook/note';
+import type { VisitFormValues } from '@/lib/notebook/visit-form';
 
 type Props = { control: Control<VisitFormValues>; onFocusChange: (isFocused: boolean) => void };
 

@@ -1,6 +1,6 @@
 import isEqual from 'lodash-es/isEqual';
-import { putRows, type Notebook } from '../notebook';
-import { FLAGS, type Flag, type RowBatch, type SealPhoto, type ShrineRecord, type Visit } from '../rows';
+import { putRows, type Notebook } from '@/lib/notebook/notebook';
+import { FLAGS, type Flag, type RowBatch, type SealPhoto, type ShrineRecord, type Visit } from '@/lib/notebook/rows';
 
 /** The merge rules, which the server shares. Timestamps have a fixed width, so they compare as text. */
 

@@ -1,6 +1,6 @@
-import type { Notebook } from '../notebook';
-import { isJsonObject, isSealPhoto, isShrineRecord, isVisit } from '../row-validation';
-import type { RowBatch } from '../rows';
+import type { Notebook } from '@/lib/notebook/notebook';
+import { isJsonObject, isSealPhoto, isShrineRecord, isVisit } from '@/lib/notebook/row-validation';
+import type { RowBatch } from '@/lib/notebook/rows';
 import { mergePulledRows } from './merge';
 import { dequeuePhotoFiles, resetBackupLink } from './queue';
 

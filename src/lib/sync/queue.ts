@@ -1,6 +1,6 @@
 import chunk from 'lodash-es/chunk';
-import { getLiveRows, type Notebook, type PendingQueue } from '../notebook';
-import type { RowBatch } from '../rows';
+import { getLiveRows, type Notebook, type PendingQueue } from '@/lib/notebook/notebook';
+import type { RowBatch } from '@/lib/notebook/rows';
 
 /** The server's limit. 500 visits with the longest notes also stay under its limit of 2 MB. */
 export const PUSH_ROW_LIMIT = 500;

@@ -1,6 +1,6 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
-import { isJsonObject } from '@/lib/row-validation';
-import type { RowBatch } from '@/lib/rows';
+import { isJsonObject } from '@/lib/notebook/row-validation';
+import type { RowBatch } from '@/lib/notebook/rows';
 import { isPulledPage, type PulledPage } from '@/lib/sync/pulled-page';
 import type { components } from '../api-schema.generated';
 import type { JpegBytes } from '../photo-files';

@@ -1,8 +1,8 @@
 import type { ComponentType, Ref } from 'react';
-import type { LatLng } from '@/lib/catalog-types';
-import type { Rectangle } from '@/lib/label-layout';
-import type { Camera, Size } from '@/lib/map-camera';
-import type { PinSize } from '@/lib/pin-layout';
+import type { LatLng } from '@/lib/catalog/catalog-types';
+import type { Rectangle } from '@/lib/map/label-layout';
+import type { Camera, Size } from '@/lib/map/map-camera';
+import type { PinSize } from '@/lib/map/pin-layout';
 import type { ColorScheme } from '@/tamagui.config';
 import type { PinKind } from './pin-drawing';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
-import { transformCamera, type Camera, type Size } from '@/lib/map-camera';
+import { transformCamera, type Camera, type Size } from '@/lib/map/map-camera';
 import type { TileMapProps } from './map-service';
 import { NativeMarker } from './native-marker';
 

@@ -1,5 +1,5 @@
-import type { ShrineState } from '@/lib/flags';
-import { PIN_DIAMETERS, type PinSize } from '@/lib/pin-layout';
+import { PIN_DIAMETERS, type PinSize } from '@/lib/map/pin-layout';
+import type { ShrineState } from '@/lib/notebook/flags';
 import type { ColorName, Palette } from '@/tamagui.config';
 
 /** `site` marks a position that has no record, such as an inner shrine. */

@@ -1,4 +1,4 @@
-import { EMPTY_NOTEBOOK } from '@/lib/notebook';
+import { EMPTY_NOTEBOOK } from '@/lib/notebook/notebook';
 import { resetBackupLink } from '@/lib/sync/queue';
 import type { BackupServices } from '@/services/backup/backup-services';
 import type { NotebookStore } from '../notebook-store';

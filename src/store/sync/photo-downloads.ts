@@ -1,5 +1,5 @@
-import { getLiveRows } from '@/lib/notebook';
-import type { SealPhoto } from '@/lib/rows';
+import { getLiveRows } from '@/lib/notebook/notebook';
+import type { SealPhoto } from '@/lib/notebook/rows';
 import type { JpegBytes } from '@/services/photo-files';
 import type { PhotoFileStore } from '../photo-file-store';
 import { createRetryOrder } from './retry-order';

@@ -1,4 +1,4 @@
-import type { RowBatch } from '@/lib/rows';
+import type { RowBatch } from '@/lib/notebook/rows';
 import { applyPulledPage, type PulledPage } from '@/lib/sync/pulled-page';
 import { acknowledgeBatches, createPushBatches } from '@/lib/sync/queue';
 import type { SyncContext } from './sync-context';

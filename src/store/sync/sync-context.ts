@@ -1,4 +1,4 @@
-import type { Notebook } from '@/lib/notebook';
+import type { Notebook } from '@/lib/notebook/notebook';
 import type { BackupApi } from '@/services/backup/backup-api';
 import type { Session } from './session';
 import type { SyncFailure } from './sync-failure';

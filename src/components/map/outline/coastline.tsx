@@ -2,7 +2,7 @@ import coastline from '@assets/map/coastline.json';
 import type { ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
-import { getViewportPoint, type Camera, type Size } from '@/lib/map-camera';
+import { getViewportPoint, type Camera, type Size } from '@/lib/map/map-camera';
 
 const SHALLOWS_WIDTH = 9;
 const SHORE_WIDTH = 0.7;

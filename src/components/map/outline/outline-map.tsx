@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import type { Camera } from '@/lib/map-camera';
+import type { Camera } from '@/lib/map/map-camera';
 import type { MapViewProps } from '@/services/map/map-service';
 import { OutlineScene } from './outline-scene';
 import { PanZoomLayer } from './pan-zoom-layer';

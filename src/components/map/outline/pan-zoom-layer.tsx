@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getViewportPoint, transformCamera, type Camera, type Size } from '@/lib/map-camera';
+import { getViewportPoint, transformCamera, type Camera, type Size } from '@/lib/map/map-camera';
 import type { MapHandle } from '@/services/map/map-service';
 
 // In points per degree. The coastline has no more detail beyond the maximum, and no more extent below the minimum.
