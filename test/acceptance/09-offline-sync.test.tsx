@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createSignedInDevice, SHRINE_ID } from '../store/sync-device';
 import { advanceTime, renderApp } from '../support/render-app';
+import { createSignedInDevice, SHRINE_ID } from '../support/sync-device';
 import { createTestServices } from '../support/test-services';
 
 test('a shrine marked in airplane mode goes offline, syncing, idle, and reaches a second device', async () => {

@@ -1,6 +1,6 @@
 import { EMPTY_NOTEBOOK } from '@/lib/notebook/notebook';
 import { createFakeServer } from '../../dev/backup/fake-server';
-import { advanceTimers, createDevice, createDevicePair, createSignedInDevice } from './sync-device';
+import { advanceTimers, createDevice, createDevicePair, createSignedInDevice } from '../support/sync-device';
 
 beforeEach(() => jest.useFakeTimers());
 

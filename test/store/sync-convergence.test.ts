@@ -6,7 +6,7 @@ import { createFakeServer } from '../../dev/backup/fake-server';
 import type { Fault } from '../../dev/backup/fake-transport';
 import { createSampleUuid } from '../../dev/sample-notebooks';
 import { createJpegBytes } from '../fakes/photo-picker';
-import { advanceTimers, createSignedInDevice, SHRINE_ID, type Device } from './sync-device';
+import { advanceTimers, createSignedInDevice, SHRINE_ID, type Device } from '../support/sync-device';
 
 const SEED = 20270111;
 const RUN_COUNT = Number(process.env.SYNC_PROPERTY_RUNS ?? 200);

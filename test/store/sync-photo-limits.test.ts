@@ -1,6 +1,6 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { createJpegBytes } from '../fakes/photo-picker';
-import { advanceTimers, createDevicePair, createSignedInDevice, SHRINE_ID } from './sync-device';
+import { advanceTimers, createDevicePair, createSignedInDevice, SHRINE_ID } from '../support/sync-device';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,7 +1,7 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { createSampleUuid } from '../../dev/sample-notebooks';
 import { createJpegBytes } from '../fakes/photo-picker';
-import { advanceTimers, createDevicePair, createSignedInDevice } from './sync-device';
+import { advanceTimers, createDevicePair, createSignedInDevice } from '../support/sync-device';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,7 +1,7 @@
 import { INITIAL_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { createFakeServer } from '../../dev/backup/fake-server';
 import { createLargeNotebook, createSampleUuid } from '../../dev/sample-notebooks';
-import { advanceTimers, createDevicePair, createSignedInDevice } from './sync-device';
+import { advanceTimers, createDevicePair, createSignedInDevice } from '../support/sync-device';
 
 const HOUR_MS = 3_600_000;
 const VISIT_ID = createSampleUuid(1);

@@ -1,6 +1,6 @@
 import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '@/lib/sync/backoff';
 import { NOTEBOOK_KEY } from '@/store/notebook-store';
-import { advanceTimers, createDevice, createSignedInDevice } from './sync-device';
+import { advanceTimers, createDevice, createSignedInDevice } from '../support/sync-device';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T00:00:00.000Z') }));
 afterEach(() => jest.restoreAllMocks());

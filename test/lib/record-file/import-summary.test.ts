@@ -1,8 +1,8 @@
-import { createBlankRecord, setFlags } from '@/lib/flags';
-import { summarizeImport } from '@/lib/import-summary';
-import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook';
-import type { Flags } from '@/lib/rows';
-import { createSampleVisit } from '../../dev/sample-notebooks';
+import { createBlankRecord, setFlags } from '@/lib/notebook/flags';
+import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
+import type { Flags } from '@/lib/notebook/rows';
+import { summarizeImport } from '@/lib/record-file/import-summary';
+import { createSampleVisit } from '../../../dev/sample-notebooks';
 
 const SHRINE_ID = 'hitachi-kashima';
 const EARLIER = '2026-03-01T00:00:00.000Z';
