@@ -214,3 +214,11 @@ describe('missing tiles', () => {
     expect(screen.getByTestId('tile-map')).toHaveAccessibilityValue({ text: '35.68,139.77' });
   });
 });
+
+test.each(['/map', '/regions/shikoku'])('%s turns the full-screen back gesture off', async (url) => {
+  await renderApp(url);
+
+  const nativeScreens = screen.container.queryAll((element) => element.type === 'RNSScreen');
+
+  expect(nativeScreens.at(-1)?.props.fullScreenSwipeEnabled).toBe('false');
+});

@@ -8,15 +8,19 @@ import { Toaster } from 'sonner-native';
 import { CameraButtons } from '@/components/map/camera-buttons';
 import { CappedText } from '@/components/ui/capped-text';
 import { FilterChips } from '@/components/ui/filter-chips';
+import { GroupedRow } from '@/components/ui/grouped-row';
 import { TAB_BAR_HEIGHT } from '@/components/ui/screen-layout';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { ToastHost } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
-import { PALETTES, tamaguiConfig } from '@/tamagui.config';
+import { MINCHO_FONT_FAMILY, PALETTES, tamaguiConfig } from '@/tamagui.config';
 
 jest.mock('sonner-native', () => ({ Toaster: jest.fn(() => null) }));
-jest.mock('react-native-screens', () => ({ FullWindowOverlay: 'FullWindowOverlay' }));
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual<object>('react-native-screens'),
+  FullWindowOverlay: 'FullWindowOverlay',
+}));
 
 const isIos = Platform.OS === 'ios';
 const INSETS = { top: 0, right: 0, bottom: 34, left: 0 };
@@ -74,6 +78,12 @@ test('a text field tints its selection only on iOS', async () => {
   expect(screen.getByLabelText('メモ').props.selectionColor).toBe(isIos ? PALETTES.light.accent : undefined);
 });
 
+test('a row title has a weight that Android draws bold', async () => {
+  await renderControl(<GroupedRow title="保存先" />);
+
+  expect(screen.getByText('保存先')).toHaveStyle({ fontWeight: '700' });
+});
+
 test('a tab has the role button on iOS', async () => {
   await renderControl(
     <Touchable role="tab" label="年表">
@@ -98,4 +108,14 @@ test.each([
 
   expect(screen.getByText('関東')).toHaveStyle(expected);
   expect(screen.getByText('関東')).toHaveProp('allowFontScaling', false);
+});
+
+test('capped text takes the Mincho font', async () => {
+  await renderControl(
+    <CappedText fontFamily="$mincho" maxFontScale={1}>
+      関東
+    </CappedText>,
+  );
+
+  expect(screen.getByText('関東')).toHaveStyle({ fontFamily: MINCHO_FONT_FAMILY });
 });

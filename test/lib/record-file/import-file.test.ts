@@ -104,7 +104,7 @@ test.each([
   ['records', sampleRecord],
   ['visits', sampleVisit],
 ])('any JSON value in a field of %s is refused or gives rows that can be stored', (table, sampleRow) => {
-  const anyValue = fc.oneof(fc.jsonValue(), fc.constantFrom<unknown>(...Object.values(sampleRow ?? {})));
+  const anyValue = fc.oneof(fc.jsonValue(), fc.constantFrom(...Object.values<unknown>(sampleRow ?? {})));
   let acceptedCount = 0;
 
   fc.assert(
