@@ -20,8 +20,8 @@ const PICK_FAILURE_MESSAGES: Record<PhotoSource, string> = {
   library: '写真を読み込めませんでした。\n別の写真でお試しください。',
 };
 
-/** Picks photos and saves them to `shrineId`, all or nothing. */
-export function useAddPhotos(shrineId: string): AddPhotosControls {
+/** Picks photos and saves them to `shrineId`, all or nothing. `onSaved` is called after a successful save. */
+export function useAddPhotos(shrineId: string, onSaved: () => void): AddPhotosControls {
   const { photoPicker, createUuid } = useServices();
   const { notebookStore, photoFileStore } = useStores();
   const saveChanges = useSaveChanges();
@@ -48,9 +48,12 @@ export function useAddPhotos(shrineId: string): AddPhotosControls {
     const photos = await request.catch(() => undefined);
     if (photos === undefined) return { status: 'failed', message: PICK_FAILURE_MESSAGES[source] };
     if (photos === 'denied') return { status: 'cameraDenied' };
+    if (photos.length === 0) return { status: 'idle' };
 
-    const message = photos.length > 0 ? await savePhotos(photos) : undefined;
-    return message === undefined ? { status: 'idle' } : { status: 'failed', message };
+    const message = await savePhotos(photos);
+    if (message !== undefined) return { status: 'failed', message };
+    onSaved();
+    return { status: 'idle' };
   }
 
   return {

@@ -15,7 +15,7 @@ const LIMIT_MESSAGES: Record<LimitedTable, (limit: string) => string> = {
 export function describeSaveFailure(failure: SaveFailure): string {
   return failure.cause === 'limit'
     ? LIMIT_MESSAGES[failure.table](NOTEBOOK_LIMITS[failure.table].toLocaleString('ja-JP'))
-    : '保存できませんでした。\n端末の空き容量を確認してください。';
+    : '保存できませんでした。\n空き容量を確認してください。';
 }
 
 /**

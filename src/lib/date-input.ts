@@ -67,7 +67,7 @@ function parseYear(prefix: string, digits: string): DateInputResult {
   if (prefix === '') {
     return digits.length > 2
       ? { date: joinDate({ year }) }
-      : createRefusal('missingEra', '元号がありません。\n元号か西暦4桁で入力してください。');
+      : createRefusal('missingEra', '元号がありません。\n元号を付けるか、西暦4桁にしてください。');
   }
   if (prefix === IMPERIAL_CALENDAR_NAME) return { date: joinDate({ year: Math.max(year - IMPERIAL_YEAR_OFFSET, 0) }) };
 

@@ -31,6 +31,8 @@ const MATCH_LEVELS = { exact: 0, prefix: 1, substring: 2, variant: 3, none: 4 };
 const UNMATCHED_RANK = MATCH_LEVELS.none * SEARCH_FIELDS.length;
 // These fields describe a shrine without naming or locating it, so 八幡 lists the 八幡宮 before the deity 八幡大神.
 const DESCRIPTIVE_FIELDS = new Set<SearchFieldName>(['deity', 'mountain', 'innerShrine', 'designation']);
+// Breaks a tie, so 出雲 lists 出雲大社 in 出雲国 before 出雲大神宮 in 丹波国.
+const OLD_PROVINCE_BONUS = 0.5;
 // Shorter words would match by chance.
 const SYNONYM_PREFIX_MIN_LENGTH = 2;
 const LOOSE_READING_MIN_LENGTH = 4;
@@ -76,6 +78,10 @@ function findBestMatch({ terms, joinedText }: IndexEntry, word: QueryWord): Rank
   return bestMatch;
 }
 
+function isOldProvince({ terms }: IndexEntry, word: QueryWord): boolean {
+  return terms.some((term) => term.field === 'oldProvince' && term.stems.includes(word.text));
+}
+
 function matchEntry(entry: IndexEntry, words: readonly QueryWord[]): Ranked<SearchResult> | undefined {
   const matches: SearchMatch[] = [];
   let rank = 0;
@@ -84,6 +90,7 @@ function matchEntry(entry: IndexEntry, words: readonly QueryWord[]): Ranked<Sear
     if (!match && !isIchinomiyaWord(word.text)) return undefined;
     if (match && !matches.some(({ text }) => text === match.value.text)) matches.push(match.value);
     rank += match?.rank ?? UNMATCHED_RANK;
+    if (isOldProvince(entry, word)) rank -= OLD_PROVINCE_BONUS;
   }
   return { value: { shrine: entry.shrine, matches }, rank };
 }

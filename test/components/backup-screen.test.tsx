@@ -136,13 +136,23 @@ describe('the backup screen', () => {
   });
 
   test('warns about unsent changes before erasing', async () => {
-    const { press, answerDialog, getStoredNotebook } = await renderApp('/backup', { notebook: NOTEBOOK });
+    const { press, answerDialog, getStoredNotebook } = await renderApp('/backup', {
+      notebook: { ...NOTEBOOK, backup: { accountId: 'pilgrim', backupId: 'backup' } },
+    });
 
     await press('button', ERASE_LABEL);
     expect(await screen.findByText(/未送信の変更1件は元に戻せません/)).toBeOnTheScreen();
     await answerDialog('消す');
 
     expect(getStoredNotebook()).toEqual(EMPTY_NOTEBOOK);
+  });
+
+  test('says that everything is lost when there is no backup', async () => {
+    const { press } = await renderApp('/backup', { notebook: NOTEBOOK });
+
+    await press('button', ERASE_LABEL);
+
+    expect(await screen.findByText(/記録と写真はすべて失われます/)).toBeOnTheScreen();
   });
 });
 

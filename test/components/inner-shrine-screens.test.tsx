@@ -44,3 +44,19 @@ test('a source opens its URL', async () => {
 
   expect(services.links.openInAppBrowser).toHaveBeenCalledWith(source!.url);
 });
+
+test('a mountain route without a sourced season says so', async () => {
+  await openArticle(({ isMountainRoute, season }) => isMountainRoute && season === undefined);
+
+  expect(await screen.findByText('未確認です。事前に確認してください。')).toBeOnTheScreen();
+});
+
+test('the worship card opens its position in a map app', async () => {
+  const { article, press, services } = await openArticle(({ id }) => id === 'noto-keta-okumiya');
+
+  await press('button', '氣多大社を地図で開く');
+
+  expect(services.links.openExternally).toHaveBeenCalledWith(
+    expect.stringContaining(String(article.distantWorship?.lat)),
+  );
+});

@@ -61,7 +61,7 @@ describe('import', () => {
     const { getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
 
     expect(await screen.findByLabelText('参拝済み 2社')).toBeOnTheScreen();
-    expect(screen.getByLabelText('鹿島神宮、常陸国・参拝日2件、参拝済み、御朱印')).toBeOnTheScreen();
+    expect(screen.getByLabelText('鹿島神宮、常陸国・茨城県・参拝日2件、参拝済み、御朱印')).toBeOnTheScreen();
     expect(getStoredNotebook().records.size).toBe(0);
   });
 

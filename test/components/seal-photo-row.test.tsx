@@ -35,6 +35,14 @@ describe('adding', () => {
     expect(getRecord(getStoredNotebook(), SHRINE_ID)).toMatchObject({ seal: true, visited: true });
   });
 
+  test("the first photo offers to record today's date", async () => {
+    const { press } = await renderShrine();
+
+    await press('button', '撮影する');
+
+    expect(await screen.findByRole('button', { name: '今日の日付を記録' })).toBeOnTheScreen();
+  });
+
   test('chosen photos are stored in the order of selection', async () => {
     const { press, services, getStoredNotebook } = await renderShrine();
     const chosenPhotos = [1, 2, 3].map(createJpegBytes);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { findShrine, getSources } from '@/lib/catalog/catalog';
 import { getToday } from '@/lib/dates/visit-date';
-import { getLiveRows } from '@/lib/notebook/notebook';
-import { createInProgressNotebook } from '../../dev/sample-notebooks';
+import { getLiveRows, putRows } from '@/lib/notebook/notebook';
+import { createCompleteNotebook, createInProgressNotebook, createSampleRecord } from '../../dev/sample-notebooks';
 import { renderApp } from '../support/render-app';
 
 const KASHIMA = findShrine('hitachi-kashima')!;
@@ -21,7 +21,7 @@ describe('turning 参拝済み off on a shrine with a seal', () => {
   }
 
   test('clears both flags when confirmed', async () => {
-    expect(await answerConfirmation('取り消す')).toMatchObject({ visited: false, seal: false });
+    expect(await answerConfirmation('未参拝に戻す')).toMatchObject({ visited: false, seal: false });
   });
 
   test('changes nothing when cancelled', async () => {
@@ -29,7 +29,7 @@ describe('turning 参拝済み off on a shrine with a seal', () => {
   });
 
   test('keeps the visit dates on the screen', async () => {
-    await answerConfirmation('取り消す');
+    await answerConfirmation('未参拝に戻す');
 
     expect(screen.getByRole('button', { name: /2024年11月3日/ })).toBeOnTheScreen();
   });
@@ -95,4 +95,37 @@ test('expanding the sources lists all of them', async () => {
   expect(screen.getAllByRole('link')).toHaveLength(
     getSources([...KASHIMA.access.sourceIds, ...KASHIMA.sourceIds]).length,
   );
+});
+
+test('the toast after marking names the shrine', async () => {
+  const { press } = await renderApp(KASHIMA_URL);
+
+  await press('switch', '参拝済み');
+
+  expect(await screen.findByText(/^鹿島神宮を\s参拝済みにしました$/)).toBeOnTheScreen();
+});
+
+test('marking the last shrine announces 満願', async () => {
+  const notebook = putRows(createCompleteNotebook(), { records: [createSampleRecord(KASHIMA.id, { visited: false })] });
+  const { press } = await renderApp(KASHIMA_URL, { notebook });
+
+  await press('switch', '参拝済み');
+
+  expect(await screen.findByText(/満願を迎えました/)).toBeOnTheScreen();
+});
+
+test('a shrine on a summit warns against driving to its position', async () => {
+  await renderApp('/shrines/etchu-oyama-mine');
+
+  expect(await screen.findByText(/カーナビの目的地にはしないでください/)).toBeOnTheScreen();
+});
+
+test('the editor says when the date is already recorded', async () => {
+  const { press } = await renderApp(KASHIMA_URL);
+  await press('switch', '参拝済み');
+  await press('button', '今日の日付を記録');
+
+  await press('button', '参拝日を追加');
+
+  expect(await screen.findByText('この日付は記録済みです。')).toBeOnTheScreen();
 });

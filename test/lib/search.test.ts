@@ -126,3 +126,13 @@ test('for any text, each highlight keeps the whole catalogue value', () => {
     { seed: 109, numRuns: 300 },
   );
 });
+
+test.each(['出雲', 'いずも'])('%s lists the shrine in that old province first', (query) => {
+  expect(searchShrines(query)[0]?.shrine.id).toBe('izumo-izumo');
+});
+
+test('a travel area lists the shrines of its prefectures', () => {
+  const prefectures = new Set(searchShrines('山陰').map(({ shrine }) => shrine.prefecture));
+
+  expect(prefectures).toEqual(new Set(['鳥取県', '島根県']));
+});

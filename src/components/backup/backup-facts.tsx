@@ -17,7 +17,7 @@ export function BackupFacts({ provider }: { provider: Provider }): ReactElement 
         <GroupedRow
           icon={Lock}
           title="保存先"
-          description={`${CLOUD_NAMES[provider]}ではなく、専用サーバーに非公開で保存します。氏名やメールは含みません。`}
+          description={`${CLOUD_NAMES[provider]}ではなく、専用サーバーに非公開で保存します。氏名やメールアドレスは保存しません。`}
         />
         <GroupedRow
           icon={Smartphone}
@@ -27,7 +27,7 @@ export function BackupFacts({ provider }: { provider: Provider }): ReactElement 
         <GroupedRow
           icon={ArrowLeftRight}
           title="iPhoneとAndroidの間では"
-          description="バックアップは別々です。記録は書き出しと読み込みで移せます（写真は除く）。"
+          description="バックアップは別々です。写真以外の記録は、書き出しと読み込みで移せます。"
         />
       </GroupedList>
     </Section>

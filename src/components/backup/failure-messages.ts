@@ -33,7 +33,7 @@ export function describeSyncFailure(failure: SyncFailure): string {
     case 'refused':
       return describeRefusal(failure.status, failure.code);
     case 'invalidResponse':
-      return 'サーバーの応答を読み取れません。通信環境を確かめ、アプリを最新版にしてお試しください。';
+      return 'サーバーの応答を読み取れません。通信状況を確認し、アプリを最新版にしてお試しください。';
     case 'write':
       return describeSaveFailure(failure);
     case 'invalidPhoto':
@@ -43,6 +43,6 @@ export function describeSyncFailure(failure: SyncFailure): string {
 
 export function describeSignInFailure(failure: Exclude<SignInFailure, { cause: 'cancelled' }>): string {
   return failure.cause === 'platform'
-    ? 'アカウントと通信を確かめて\nもう一度お試しください。'
+    ? 'アカウントと通信状況を確認して、\nもう一度お試しください。'
     : describeSyncFailure(failure);
 }

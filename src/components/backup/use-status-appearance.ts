@@ -54,7 +54,7 @@ const APPEARANCES = {
     tone: 'neutral',
     title: 'この端末だけに保存中',
     details: ['バックアップは使えません'],
-    message: '記録はときどき書き出して保管しましょう。',
+    message: 'ときどき書き出して保管してください。',
   },
 } satisfies Record<string, Omit<StatusAppearance, 'details'> & Partial<StatusAppearance>>;
 

@@ -4,10 +4,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DateSelector } from '@/components/visit/date-selector';
 import { DateTextField } from '@/components/visit/date-text-field';
+import { RecordedDateNote } from '@/components/visit/recorded-date-note';
 import { useDateField } from '@/hooks/use-date-field';
 import { NAME_INDENT } from './bulk-row-summary';
 
@@ -57,11 +57,7 @@ export function BulkDateField(props: Props): ReactElement {
           }
           {...textFieldProps}
         />
-        {field.date !== undefined && storedDates.includes(field.date) && (
-          <BodyText px={4} size="metadata" secondary>
-            この日付は記録済みです。
-          </BodyText>
-        )}
+        <RecordedDateNote date={field.date} storedDates={storedDates} />
       </YStack>
       {isSelectorOpen && (
         <YStack mx={-8}>

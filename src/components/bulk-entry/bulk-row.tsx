@@ -23,7 +23,7 @@ type Props = {
   previousDate: string | undefined;
   dispatch: Dispatch<DraftAction>;
   onFocus: (shrineId: string) => void;
-  /** Given while the list is filtered. Checking the row then focuses its date, and the return key calls this. */
+  /** Given while the list is filtered. Checking the row then focuses its date, and finishing it calls this. */
   onSubmit: (() => void) | undefined;
 };
 
@@ -42,6 +42,11 @@ export function BulkRow(props: Props): ReactElement {
   function toggleRow(): void {
     setShouldFocusDate(onSubmit !== undefined);
     dispatch({ type: 'toggleRow', shrineId });
+  }
+
+  function copyDate(date: string): void {
+    dispatch({ type: 'replaceLastDate', shrineId, text: formatDateInput(date) });
+    onSubmit?.();
   }
 
   function addDate(): void {
@@ -90,7 +95,7 @@ export function BulkRow(props: Props): ReactElement {
                 title="前と同じ日"
                 label={`前と同じ日、${formatDateInput(previousDate)}`}
                 icon={Copy}
-                onPress={() => dispatch({ type: 'replaceLastDate', shrineId, text: formatDateInput(previousDate) })}
+                onPress={() => copyDate(previousDate)}
               />
             )}
             {parseDateInput(lastDateText, today).date !== undefined && (

@@ -22,7 +22,7 @@ export function WantedListScreen(): ReactElement {
         <EmptyState
           icon={Bookmark}
           title="行きたい一の宮はありません"
-          message={'神社のページで「行きたい」を付けると、\nここに並びます。'}
+          message={'気になる一の宮に「行きたい」を付けると、\nここに並びます。'}
         />
       }
     />

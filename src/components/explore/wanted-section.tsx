@@ -22,7 +22,7 @@ export function WantedSection(): ReactElement {
           <XStack items="center" gap={12}>
             <Icon icon={Bookmark} color="wanted" size={22} />
             <BodyText flex={1} size="footnote" secondary>
-              気になる一の宮に「行きたい」を付けると、ここに並びます。
+              {'「行きたい」を付けた一の宮が、\nここに並びます。'}
             </BodyText>
           </XStack>
         </Card>

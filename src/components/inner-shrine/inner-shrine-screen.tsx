@@ -38,7 +38,9 @@ export function InnerShrineScreen(): ReactElement {
       <YStack gap="$cardGap">
         <ArticleHeading innerShrine={innerShrine} parent={parent} />
         <ReachabilityBanner innerShrine={innerShrine} />
-        {innerShrine.distantWorship && <DistantWorshipCard distantWorship={innerShrine.distantWorship} />}
+        {innerShrine.distantWorship && (
+          <DistantWorshipCard distantWorship={innerShrine.distantWorship} parent={parent} />
+        )}
       </YStack>
       <RouteSection innerShrine={innerShrine} />
       {innerShrine.cautions && (
@@ -84,7 +86,8 @@ function ArticleHeading({ innerShrine, parent }: SectionProps): ReactElement {
 }
 
 function RouteSection({ innerShrine }: { innerShrine: InnerShrine }): ReactElement | null {
-  const { route, trailhead, season } = innerShrine;
+  const { route, trailhead, isMountainRoute } = innerShrine;
+  const season = innerShrine.season ?? (isMountainRoute ? '未確認です。事前に確認してください。' : undefined);
   if (!route && !trailhead && !season) return null;
   return (
     <Section title="道のり">
@@ -103,12 +106,7 @@ function MapSection({ innerShrine, parent }: SectionProps): ReactElement {
     <Section title="地図">
       <YStack gap="$cardGap">
         <SiteMap name={name} position={position} />
-        {caveat !== '' && (
-          <BodyText px={4} size="footnote" secondary>
-            {caveat}
-          </BodyText>
-        )}
-        <ExternalMapLinks name={name} position={position} />
+        <ExternalMapLinks name={name} position={position} caveat={caveat} />
       </YStack>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
+import { useVisitedToast } from '@/components/shrine/use-visited-toast';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { StatusBanner } from '@/components/ui/status-banner';
@@ -8,7 +9,8 @@ import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { useAddPhotos } from '@/hooks/use-add-photos';
 import { useServices } from '@/hooks/use-app-context';
-import { useNotebook } from '@/hooks/use-notebook';
+import { useNotebook, useShrineRecord } from '@/hooks/use-notebook';
+import type { Shrine } from '@/lib/catalog/catalog-types';
 import type { SealPhoto } from '@/lib/notebook/rows';
 import { MAX_PHOTOS_PER_SHRINE } from '@/lib/photo/photo-limits';
 import { getShrinePhotos } from '@/lib/photo/photo-order';
@@ -17,10 +19,14 @@ import { openPhotoViewer } from './open-photo-viewer';
 import { PhotoThumbnail } from './photo-thumbnail';
 
 /** The 御朱印の写真 section of Shrine detail. */
-export function SealPhotoRow({ shrineId }: { shrineId: string }): ReactElement {
+export function SealPhotoRow({ shrine }: { shrine: Shrine }): ReactElement {
   const photoTable = useNotebook((notebook) => notebook.photos);
-  const photos = getShrinePhotos(photoTable, shrineId);
-  const { state, addPhotosFrom, resetState } = useAddPhotos(shrineId);
+  const photos = getShrinePhotos(photoTable, shrine.id);
+  const isVisited = useShrineRecord(shrine.id)?.visited;
+  const showVisitedToast = useVisitedToast(shrine);
+  const { state, addPhotosFrom, resetState } = useAddPhotos(shrine.id, () => {
+    if (!isVisited) showVisitedToast();
+  });
 
   return (
     <Section title="御朱印の写真">

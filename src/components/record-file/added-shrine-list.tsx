@@ -5,6 +5,7 @@ import { ShrineName } from '@/components/shrine/shrine-name';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
+import { formatProvinceAndPrefecture } from '@/lib/catalog/shrine-labels';
 import { FLAG_LABELS } from '@/lib/notebook/flags';
 import { FLAGS } from '@/lib/notebook/rows';
 import type { ShrineAdditions } from '@/lib/record-file/import-summary';
@@ -25,7 +26,7 @@ export function AddedShrineList({ shrines }: { shrines: readonly ShrineAdditions
 function AddedShrineRow({ shrine, counts }: ShrineAdditions): ReactElement {
   const flags = { visited: counts.visited > 0, seal: counts.seal > 0, wanted: counts.wanted > 0 };
   const subtitle = [
-    shrine.oldProvince,
+    formatProvinceAndPrefecture(shrine),
     counts.addedVisits > 0 && `参拝日${counts.addedVisits}件`,
     counts.updatedVisits > 0 && `更新${counts.updatedVisits}件`,
   ]

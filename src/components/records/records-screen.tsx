@@ -86,6 +86,7 @@ function NoRecords({ title }: { title: string }): ReactElement {
     <EmptyState title={title} illustration={illustration}>
       <TextButton label="一の宮を探す" onPress={() => router.navigate('/')} />
       <TextButton variant="secondary" label="まとめて入力" onPress={openBulkEntry} />
+      <TextButton variant="plain" label="前の端末から引き継ぐ" onPress={() => router.navigate('/settings')} />
     </EmptyState>
   );
 }

@@ -20,6 +20,8 @@ import { getShrinePhotos } from '@/lib/photo/photo-order';
 
 export const SEALS_PER_ROW = 4;
 const SIDE_PADDING = 6;
+// Below this width, neighbouring captions of six characters would touch.
+const NARROW_CELL_WIDTH = 74;
 // A collected seal is set a little askew, as if stamped by hand.
 const TILTS = ['-2deg', '1.5deg', '-1deg', '2.5deg', '1deg'];
 
@@ -64,7 +66,7 @@ function SealBookCell({ shrine, width }: { shrine: Shrine; width: number }): Rea
           <ProvinceSeal provinceStem={formatProvinceStem(shrine)} state={state} size={size} />
         </YStack>
       )}
-      <BodyText size="caption" lineHeight={15} secondary text="center">
+      <BodyText size="caption" fontSize={width < NARROW_CELL_WIDTH ? 10 : 11} lineHeight={15} secondary text="center">
         {formatCaptionName(shrine)}
       </BodyText>
     </Touchable>

@@ -12,7 +12,7 @@ import { useStores } from '@/hooks/use-app-context';
 import { INNER_SHRINES, SHRINES, SOURCES } from '@/lib/catalog/catalog';
 
 const CHANGE_WARNING =
-  '交通、登山道、御朱印の受付は変わることがあります。お出かけの前に、神社や交通機関、自治体の最新の案内を確かめてください。';
+  '交通、登山道、御朱印の受付は変わることがあります。お出かけの前に、神社や交通機関の最新の案内を確認してください。';
 
 const METHOD_PARAGRAPHS = [
   `収録した${SHRINES.length}社は、一の宮巡拝会の「全国の一の宮」一覧に基づきます。公開されている資料をもとに、いちのみちが独自にまとめました。`,
@@ -29,6 +29,7 @@ const CREDIT_ROWS = [
   { title: '一の宮巡拝会', description: '全国の一の宮の一覧' },
   { title: 'Wikipedia 日本語版・Wikidata', description: '祭神、読み、座標、公式サイト' },
   { title: '国土交通省 国土数値情報・国土地理院', description: '座標の照合、山頂の位置' },
+  { title: '© OpenStreetMap contributors', description: '奥宮・聖地の位置（ODbL）' },
   { title: 'Geolonia 住所データ', description: '市区町村の読み（CC BY 4.0）' },
   { title: 'Natural Earth', description: '日本の海岸線（パブリックドメイン）' },
   { title: 'しっぽり明朝・Lucide', description: '書体（SIL OFL 1.1）、アイコン（ISC）' },

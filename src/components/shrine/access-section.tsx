@@ -10,6 +10,8 @@ import { FactRow } from '@/components/ui/fact-row';
 import { Section } from '@/components/ui/section';
 import type { Shrine } from '@/lib/catalog/catalog-types';
 
+const WALK_IN_CAVEAT = '地図は社殿の位置です。車では行けないため、カーナビの目的地にはしないでください。';
+
 /** The verified access facts, then the links to map apps. An unverified shrine has only the links. */
 export function AccessSection({ shrine }: { shrine: Shrine }): ReactElement {
   const { verified, transport, parking, approach, sealGuidance } = shrine.access;
@@ -24,7 +26,11 @@ export function AccessSection({ shrine }: { shrine: Shrine }): ReactElement {
             {sealGuidance && <FactRow icon={Stamp} iconColor="accent" label="御朱印の受付" text={sealGuidance} />}
           </GroupedList>
         )}
-        <ExternalMapLinks name={shrine.nameJa} position={shrine} />
+        <ExternalMapLinks
+          name={shrine.nameJa}
+          position={shrine}
+          caveat={shrine.isWalkInOnly ? WALK_IN_CAVEAT : undefined}
+        />
       </YStack>
     </Section>
   );

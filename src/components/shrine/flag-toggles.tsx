@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useShrineRecord } from '@/hooks/use-notebook';
+import type { Shrine } from '@/lib/catalog/catalog-types';
 import { FLAG_LABELS } from '@/lib/notebook/flags';
 import { FLAGS, type Flag } from '@/lib/notebook/rows';
 import type { ColorName } from '@/tamagui.config';
@@ -13,9 +14,9 @@ import { useToggleFlag } from './use-toggle-flag';
 // White text on the amber of a pin has too little contrast, so 行きたい is filled with the darker amber.
 const FILL_COLORS: Record<Flag, ColorName> = { visited: 'visited', seal: 'accent', wanted: 'wantedText' };
 
-export function FlagToggles({ shrineId }: { shrineId: string }): ReactElement {
-  const record = useShrineRecord(shrineId);
-  const toggleFlag = useToggleFlag(shrineId);
+export function FlagToggles({ shrine }: { shrine: Shrine }): ReactElement {
+  const record = useShrineRecord(shrine.id);
+  const toggleFlag = useToggleFlag(shrine);
   return (
     <XStack gap={8}>
       {FLAGS.map((flag) => {

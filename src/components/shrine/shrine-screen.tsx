@@ -26,7 +26,7 @@ export function ShrineScreen(): ReactElement {
     <ArticleScrollView title={shrine.nameJa}>
       <YStack gap={16}>
         <ShrineHeading shrine={shrine} />
-        <FlagToggles shrineId={shrine.id} />
+        <FlagToggles shrine={shrine} />
       </YStack>
       <ShrineSections shrine={shrine} />
     </ArticleScrollView>
@@ -40,7 +40,7 @@ function ShrineSections({ shrine }: { shrine: Shrine }): ReactElement | null {
   return (
     <>
       <VisitList shrineId={shrine.id} />
-      <SealPhotoRow shrineId={shrine.id} />
+      <SealPhotoRow shrine={shrine} />
       <DeitySection deities={shrine.deities} />
       {shrine.note && (
         <Card>

@@ -6,8 +6,11 @@ import { useDateField } from '@/hooks/use-date-field';
 import type { VisitFormValues } from '@/lib/notebook/visit-form';
 import { DateSelector } from './date-selector';
 import { DateTextField } from './date-text-field';
+import { RecordedDateNote } from './recorded-date-note';
 
-export function VisitDateField({ control }: { control: Control<VisitFormValues> }): ReactElement {
+type Props = { control: Control<VisitFormValues>; storedDates: readonly string[] };
+
+export function VisitDateField({ control, storedDates }: Props): ReactElement {
   const { field: formField, fieldState } = useController({ control, name: 'dateText' });
   const field = useDateField(formField.value, formField.onChange);
   return (
@@ -27,6 +30,7 @@ export function VisitDateField({ control }: { control: Control<VisitFormValues> 
           </CappedText>
         }
       />
+      <RecordedDateNote date={field.date} storedDates={storedDates} />
       <DateSelector field={field} />
     </YStack>
   );

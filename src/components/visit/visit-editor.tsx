@@ -12,7 +12,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useShrineRecord } from '@/hooks/use-notebook';
+import { useNotebook, useShrineRecord } from '@/hooks/use-notebook';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useToday } from '@/hooks/use-today';
 import type { Shrine } from '@/lib/catalog/catalog-types';
@@ -20,6 +20,7 @@ import { formatProvinceStem } from '@/lib/catalog/shrine-labels';
 import { formatDateInput, parseDateInput } from '@/lib/date-input';
 import { getShrineState } from '@/lib/notebook/flags';
 import type { Visit } from '@/lib/notebook/rows';
+import { getShrineVisits } from '@/lib/notebook/shrine-visits';
 import { buildVisit, deleteVisit, saveVisit } from '@/lib/notebook/visit-edits';
 import { createVisitFormSchema, type VisitFormValues } from '@/lib/notebook/visit-form';
 import { SCREEN_PADDING } from '@/tamagui.config';
@@ -43,6 +44,9 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
+  const otherVisits = useNotebook(({ visits }) =>
+    getShrineVisits(visits, shrine.id).filter(({ id }) => id !== visit?.id),
+  );
   const newVisitDate = startsUndated ? undefined : today;
   const { control, handleSubmit } = useForm<VisitFormValues>({
     defaultValues: { dateText: formatDateInput(visit ? visit.date : newVisitDate), note: visit?.note ?? '' },
@@ -93,7 +97,10 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
         onLayout={() => isNoteFocused && scrollViewRef.current?.scrollToEnd()}
       >
         <EditedShrine shrine={shrine} />
-        <VisitDateField control={control} />
+        <VisitDateField
+          control={control}
+          storedDates={isClosing ? [] : otherVisits.flatMap(({ date }) => date ?? [])}
+        />
         <YStack pt={4}>
           <VisitNoteField control={control} onFocusChange={setIsNoteFocused} />
         </YStack>

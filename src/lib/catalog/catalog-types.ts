@@ -39,6 +39,8 @@ export type Shrine = LatLng & {
   /** `new` marks a 新一の宮. */
   designation: 'historical' | 'new';
   note?: string;
+  /** True where no road reaches the shrine, so its coordinates are not a driving destination. */
+  isWalkInOnly?: boolean;
   access: Access;
   socials: Social[];
   sourceIds: string[];

@@ -35,9 +35,11 @@ export function getInnerShrines(shrineId: string): InnerShrine[] {
   return INNER_SHRINES.filter((innerShrine) => innerShrine.shrineId === shrineId);
 }
 
-/** Returns each source once, in the order of `sourceIds`. */
+/** Returns each source once, official ones first and otherwise in the order of `sourceIds`. */
 export function getSources(sourceIds: readonly string[]): Source[] {
-  return [...new Set(sourceIds)].flatMap((sourceId) => SOURCES.find((source) => source.id === sourceId) ?? []);
+  return [...new Set(sourceIds)]
+    .flatMap((sourceId) => SOURCES.find((source) => source.id === sourceId) ?? [])
+    .sort((first, second) => Number(first.kind === 'other') - Number(second.kind === 'other'));
 }
 
 /** Groups shrines or inner shrines in region order, and leaves out the regions that have none. */

@@ -1,7 +1,7 @@
 import { findRegion, getInnerShrines, SHRINES } from '@/lib/catalog/catalog';
 import type { Shrine } from '@/lib/catalog/catalog-types';
 import { foldText, removeVoicing } from './search-folding';
-import { DEITY_SYNONYMS, PREFECTURE_READINGS } from './search-tables';
+import { DEITY_SYNONYMS, PREFECTURE_READINGS, TRAVEL_AREAS } from './search-tables';
 
 /** In ranking order. */
 export const SEARCH_FIELDS = [
@@ -82,6 +82,10 @@ function createShrineTerms(shrine: Shrine): SearchTerm[] {
     createTerm('prefecture', shrine.prefecture, PREFECTURE_READINGS[shrine.prefecture]),
     createTerm('municipality', shrine.municipality, shrine.municipalityReading),
     createTerm('region', findRegion(shrine.regionId)?.nameJa ?? ''),
+    ...createNamedTerms(
+      'region',
+      TRAVEL_AREAS.filter((area) => area.prefectures.includes(shrine.prefecture)),
+    ),
     ...createNamedTerms('deity', shrine.deities),
     ...createNamedTerms('mountain', mountains),
     ...innerShrines.map(({ nameJa, reading }) => createTerm('innerShrine', nameJa, reading)),

@@ -43,6 +43,16 @@ export const DEITY_SYNONYMS = [
   'やまとたける 倭建',
 ].map((row) => row.split(' '));
 
+/** The areas that people plan trips by, which are not regions of the catalogue. */
+export const TRAVEL_AREAS = [
+  { name: '甲信越', reading: 'こうしんえつ', prefectures: ['山梨県', '長野県', '新潟県'] },
+  { name: '北陸', reading: 'ほくりく', prefectures: ['新潟県', '富山県', '石川県', '福井県'] },
+  { name: '東海', reading: 'とうかい', prefectures: ['岐阜県', '静岡県', '愛知県', '三重県'] },
+  { name: '関西', reading: 'かんさい', prefectures: ['滋賀県', '京都府', '大阪府', '兵庫県', '奈良県', '和歌山県'] },
+  { name: '山陰', reading: 'さんいん', prefectures: ['鳥取県', '島根県'] },
+  { name: '山陽', reading: 'さんよう', prefectures: ['岡山県', '広島県', '山口県'] },
+];
+
 /** The catalogue has no reading for a prefecture. */
 export const PREFECTURE_READINGS: Record<string, string> = {
   北海道: 'ほっかいどう',
