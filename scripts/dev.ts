@@ -40,7 +40,8 @@ async function startBoth(): Promise<void> {
   while (!isStopping && !(await checkServerHealth())) await sleep(POLL_INTERVAL_MS);
   if (isStopping) return;
 
-  console.log(`\nServer: ${SERVER_URL}\nApp:    http://localhost:${APP_PORT}\n`);
+  // The server has printed its own address.
+  console.log(`App preview: http://localhost:${APP_PORT}\n`);
   startChild(process.execPath, [
     require.resolve('expo/bin/cli'),
     'start',

@@ -42,6 +42,8 @@ export function captureScreen(name: string, url: string, prepare?: (page: Page) 
 
 /** Scrolls whatever is under the middle of the screen. */
 export async function scrollBy(page: Page, distance: number): Promise<void> {
+  // Some screens render their lower sections after the first paint.
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, distance);
 }

@@ -43,6 +43,6 @@ export function describeSyncFailure(failure: SyncFailure): string {
 
 export function describeSignInFailure(failure: Exclude<SignInFailure, { cause: 'cancelled' }>): string {
   return failure.cause === 'platform'
-    ? 'アカウントと通信状況を確認して、\nもう一度お試しください。'
+    ? 'アカウントと通信を確認し、\nもう一度お試しください。'
     : describeSyncFailure(failure);
 }

@@ -59,11 +59,7 @@ export function BulkDateField(props: Props): ReactElement {
         />
         <RecordedDateNote date={field.date} storedDates={storedDates} />
       </YStack>
-      {isSelectorOpen && (
-        <YStack mx={-8}>
-          <DateSelector field={field} />
-        </YStack>
-      )}
+      {isSelectorOpen && <DateSelector field={field} pickerOutset={8} />}
     </YStack>
   );
 }

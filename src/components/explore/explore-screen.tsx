@@ -16,7 +16,7 @@ export function ExploreScreen(): ReactElement {
         <RoundButton label="全国の地図" icon={MapIcon} onPress={() => router.push('/map')} />
       </XStack>
       <ScreenScrollView hasTabBar>
-        <YStack gap={10}>
+        <YStack gap={20}>
           <RegionTileGrid />
           <WantedSection />
         </YStack>

@@ -32,7 +32,7 @@ export function DistantWorshipCard({ distantWorship, parent }: Props): ReactElem
       <TextButton
         variant="plain"
         icon={Navigation}
-        label={`${mapName}を地図で開く`}
+        label={distantWorship.isApproximate ? `${mapName}を地図で開く` : '地図で開く'}
         style={{ alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -10 }}
         onPress={openPlatformMaps}
       />

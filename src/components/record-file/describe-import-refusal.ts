@@ -7,7 +7,7 @@ import type { ImportedField } from '@/lib/record-file/import-rows';
 export type RefusalText = { title: string; message: string };
 
 const CHOOSE_EXPORT = '「記録を書き出す」で作ったファイルを選んでください。';
-const EXPORT_AGAIN = '元の端末でもう一度書き出してください。';
+const EXPORT_AGAIN = '元の端末で書き出し直してください。';
 
 const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'invalidRow'>, RefusalText> = {
   tooLarge: {
@@ -31,7 +31,7 @@ const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'inva
   },
   newerSchema: {
     title: '新しい形式のファイルです',
-    message: 'アプリを最新版に更新してから、もう一度読み込んでください。',
+    message: 'アプリを最新版に更新してから、\nもう一度読み込んでください。',
   },
 };
 

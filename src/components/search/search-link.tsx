@@ -4,7 +4,7 @@ import { SearchPill } from '@/components/ui/search-pill';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
-export const SEARCH_PLACEHOLDER = '社名・地名・祭神・旧国名';
+export const SEARCH_PLACEHOLDER = '社名・地名・祭神・旧国';
 
 /** Looks like the search field and opens the search screen. */
 export function SearchLink(): ReactElement {

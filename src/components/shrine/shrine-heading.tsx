@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/screen-layout';
 import { BodyText } from '@/components/ui/text';
 import type { Shrine } from '@/lib/catalog/catalog-types';
-import { formatAddress, formatDesignation, splitNameIntoLines } from '@/lib/catalog/shrine-labels';
+import { formatAddress, formatDesignation, formatReading, splitNameIntoLines } from '@/lib/catalog/shrine-labels';
 import { FONT_SIZES } from '@/tamagui.config';
 import { AnimatedSeal } from './animated-seal';
 
@@ -29,7 +29,7 @@ export function ShrineHeading({ shrine }: { shrine: Shrine }): ReactElement {
           letterSpacing={isReadingShort ? 2 : 0}
           secondary
         >
-          {shrine.reading}
+          {formatReading(shrine)}
         </BodyText>
         <FittedTitle
           lines={splitNameIntoLines(shrine.nameJa)}

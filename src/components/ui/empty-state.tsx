@@ -1,23 +1,27 @@
 import { YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from './icon';
 import { BodyText, MinchoText } from './text';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 type Props = {
   title: string;
   message?: string;
   icon?: LucideIcon;
-  /** Drawn instead of `icon`. */
+  /** Drawn instead of `icon`. A short screen leaves it out, so that the buttons stay in view. */
   illustration?: ReactNode;
   /** The buttons that lead on. */
   children?: ReactNode;
 };
 
 export function EmptyState({ title, message, icon, illustration, children }: Props): ReactElement {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
-    <YStack items="center" gap={12} py={40}>
-      {illustration}
+    <YStack items="center" gap={12} py={isShortScreen ? 16 : 40}>
+      {!isShortScreen && illustration}
       {icon && (
         <YStack width={72} height={72} items="center" justify="center" rounded="$pill" bg="$divider">
           <Icon icon={icon} color="textSecondary" size={32} strokeWidth={1.75} />

@@ -24,7 +24,7 @@ export function FilterChips<Value>({ choices, value, onChange, chipColor = 'surf
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ gap: 6, paddingHorizontal: SCREEN_PADDING }}
+      contentContainerStyle={{ gap: 4, paddingHorizontal: SCREEN_PADDING }}
     >
       {choices.map((choice) => {
         const isSelected = choice.value === value;
@@ -36,7 +36,7 @@ export function FilterChips<Value>({ choices, value, onChange, chipColor = 'surf
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
           >
-            <YStack px={14} py={8} rounded="$pill" bg={isSelected ? '$textPrimary' : `$${chipColor}`}>
+            <YStack px={10} py={8} rounded="$pill" bg={isSelected ? '$textPrimary' : `$${chipColor}`}>
               <BodyText size="footnote" bold={isSelected} color={isSelected ? '$screenBackground' : '$textSecondary'}>
                 {choice.label}
               </BodyText>

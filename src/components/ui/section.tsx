@@ -4,10 +4,10 @@ import { BodyText } from './text';
 
 type SectionProps = { title: string; action?: ReactNode; children: ReactNode };
 
-/** A small label above one or more cards. */
+/** A small label above one or more cards. The label keeps its position when a taller `action` stands beside it. */
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
-    <YStack gap={action ? 0 : 8}>
+    <YStack gap={action ? 0 : 8} mt={action ? -12 : 0}>
       <XStack items="center" justify="space-between" px={4}>
         <BodyText role="heading" size="footnote" secondary bold>
           {title}

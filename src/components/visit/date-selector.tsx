@@ -19,8 +19,14 @@ const PRECISION_CHOICES: Choice<Precision>[] = [
 
 const PICKERS = { day: DayPicker, month: MonthPicker, year: YearPicker, unknown: undefined };
 
+type Props = {
+  field: DateFieldState;
+  /** How far the picker extends past each side, for use inside a card. */
+  pickerOutset?: number;
+};
+
 /** The precision and its picker. Each choice is written to the text of `field`. */
-export function DateSelector({ field }: { field: DateFieldState }): ReactElement {
+export function DateSelector({ field, pickerOutset = 0 }: Props): ReactElement {
   const { selection, today, setSelection, selectDate } = field;
   const date = getSelectedDate(selection);
   const Picker = PICKERS[selection.precision];
@@ -32,7 +38,7 @@ export function DateSelector({ field }: { field: DateFieldState }): ReactElement
         value={selection.precision}
         onChange={(precision) => setSelection({ ...selection, precision })}
       />
-      <Card p={selection.precision === 'day' ? 4 : 11}>
+      <Card mx={-pickerOutset} p={selection.precision === 'day' ? 4 : 11}>
         {Picker && date !== undefined ? (
           <Picker value={date} today={today} onChange={selectDate} />
         ) : (

@@ -37,3 +37,10 @@ export function formatCaptionName(shrine: Shrine): string {
   if (lines.every(fits)) return lines.join('\n');
   return shrine.aliases.map((alias) => alias.name).find(fits) ?? shrine.nameJa;
 }
+
+const READING_LINE_LENGTH = 17;
+
+/** Breaks a reading that exceeds one line where the name breaks: after its first 神社 or 神宮. */
+export function formatReading({ reading }: Shrine): string {
+  return reading.length > READING_LINE_LENGTH ? reading.replace(/(じんじゃ|じんぐう)(?=.)/, '$1\n') : reading;
+}

@@ -1,5 +1,5 @@
 import { findShrine, SHRINES } from '@/lib/catalog/catalog';
-import { formatCaptionName, formatDesignation, splitNameIntoLines } from '@/lib/catalog/shrine-labels';
+import { formatCaptionName, formatDesignation, formatReading, splitNameIntoLines } from '@/lib/catalog/shrine-labels';
 
 test.each([
   ['hitachi-kashima', '常陸国 一の宮'],
@@ -20,4 +20,10 @@ test('every caption line has at most six characters', () => {
   const lines = SHRINES.flatMap((shrine) => formatCaptionName(shrine).split('\n'));
 
   expect(lines.filter((line) => line.length > 6)).toEqual([]);
+});
+
+test('a long reading breaks before the precinct', () => {
+  expect(formatReading(findShrine('dewa-omonoimi-warabioka')!)).toBe(
+    'ちょうかいさんおおものいみじんじゃ\nわらびおかくちのみや',
+  );
 });
