@@ -40,10 +40,17 @@
         transform: translate(-8px, 2px);
       }
 
-      /* A phone keeps the scroll position of a sheet under a pushed screen; `display: none` would reset it. */
+      /* A phone keeps the layout and scroll position of a covered screen or tab; `display: none` would discard them. */
       [inert][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        z-index: -1;
+      }
+
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        opacity: 0;
+        z-index: -1;
       }
 
       input,
@@ -51,14 +58,14 @@
         outline: none;
       }
 
-      /* Dragging the outline map would select its labels. */
-      [aria-hidden='true'] {
-        user-select: none;
-      }
-
       /* iOS and Android keep small kana and the long-vowel mark off the start of a line. */
       body {
         line-break: strict;
+      }
+
+      /* A drag selects no text on a phone. */
+      body {
+        user-select: none;
       }
     </style>
   </head>

@@ -1,1 +1,1 @@
-export { TabNavigator as default } from '@/components/shell/floating-tab-bar';
+export { TabNavigator as default } from '@/components/shell/tab-navigator';

@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
+import { useTabTrigger } from 'expo-router/ui';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,28 +10,13 @@ import { Icon } from '@/components/ui/icon';
 import { TAB_BAR_HEIGHT, useFloatingBottomOffset } from '@/components/ui/screen-layout';
 import { Touchable } from '@/components/ui/touchable';
 
-const TABS = [
+export const TABS = [
   { name: 'explore', href: '/', label: '探す', icon: Compass },
   { name: 'records', href: '/records', label: '記録', icon: BookOpen },
   { name: 'settings', href: '/settings', label: '設定', icon: Settings },
 ] as const;
 
-export function TabNavigator(): ReactElement {
-  return (
-    <Tabs>
-      <TabSlot style={{ flex: 1 }} />
-      <FloatingTabBar />
-      {/* The router reads the tabs from this list; FloatingTabBar draws them. */}
-      <TabList style={{ display: 'none' }}>
-        {TABS.map(({ name, href }) => (
-          <TabTrigger key={name} name={name} href={href} />
-        ))}
-      </TabList>
-    </Tabs>
-  );
-}
-
-function FloatingTabBar(): ReactElement {
+export function FloatingTabBar(): ReactElement {
   return (
     <YStack position="absolute" l={16} r={16} b={useFloatingBottomOffset()} items="center" pointerEvents="box-none">
       <FloatingSurface role="tablist" width="100%" maxW={420} height={TAB_BAR_HEIGHT} px={8}>

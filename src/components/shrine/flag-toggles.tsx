@@ -19,35 +19,39 @@ export function FlagToggles({ shrine }: { shrine: Shrine }): ReactElement {
   const toggleFlag = useToggleFlag(shrine);
   return (
     <XStack gap={8}>
-      {FLAGS.map((flag) => {
-        const isOn = record?.[flag] ?? false;
-        const color = isOn ? 'onFilled' : 'textSecondary';
-        return (
-          <Touchable
-            key={flag}
-            role="switch"
-            label={FLAG_LABELS[flag]}
-            aria-checked={isOn}
-            style={{ flex: 1 }}
-            onPress={() => void toggleFlag(flag)}
-          >
-            <YStack
-              grow={1}
-              items="center"
-              justify="center"
-              gap={4}
-              py={12}
-              rounded="$card"
-              bg={isOn ? `$${FILL_COLORS[flag]}` : '$surface'}
-            >
-              <Icon icon={FLAG_APPEARANCES[flag].icon} color={color} size={23} isFilled={isOn && flag === 'wanted'} />
-              <BodyText size="footnote" bold text="center" color={`$${color}`}>
-                {FLAG_LABELS[flag]}
-              </BodyText>
-            </YStack>
-          </Touchable>
-        );
-      })}
+      {FLAGS.map((flag) => (
+        <FlagToggle key={flag} flag={flag} isOn={record?.[flag] ?? false} onToggle={toggleFlag} />
+      ))}
     </XStack>
+  );
+}
+
+type FlagToggleProps = { flag: Flag; isOn: boolean; onToggle: (flag: Flag) => Promise<void> };
+
+function FlagToggle({ flag, isOn, onToggle }: FlagToggleProps): ReactElement {
+  const color = isOn ? 'onFilled' : 'textSecondary';
+  return (
+    <Touchable
+      role="switch"
+      label={FLAG_LABELS[flag]}
+      aria-checked={isOn}
+      style={{ flex: 1 }}
+      onPress={() => void onToggle(flag)}
+    >
+      <YStack
+        grow={1}
+        items="center"
+        justify="center"
+        gap={4}
+        py={12}
+        rounded="$card"
+        bg={isOn ? `$${FILL_COLORS[flag]}` : '$surface'}
+      >
+        <Icon icon={FLAG_APPEARANCES[flag].icon} color={color} size={23} isFilled={isOn && flag === 'wanted'} />
+        <BodyText size="footnote" bold text="center" color={`$${color}`}>
+          {FLAG_LABELS[flag]}
+        </BodyText>
+      </YStack>
+    </Touchable>
   );
 }

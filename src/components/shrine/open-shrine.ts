@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openShrine(shrineId: string): void {
-  router.push({ pathname: '/shrines/[shrineId]', params: { shrineId } });
+  router.navigate({ pathname: '/shrines/[shrineId]', params: { shrineId } });
 }

@@ -1,11 +1,11 @@
 import { YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { InnerShrineSection } from '@/components/inner-shrine/inner-shrine-section';
-import { NearbyShrines } from '@/components/map/nearby-shrines';
 import { SealPhotoRow } from '@/components/photo/seal-photo-row';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { AfterFirstPaint } from '@/components/ui/after-first-paint';
 import { ArticleScrollView } from '@/components/ui/article-scroll-view';
 import { Card } from '@/components/ui/card';
 import { FactRow } from '@/components/ui/fact-row';
@@ -15,6 +15,7 @@ import type { Shrine } from '@/lib/catalog/catalog-types';
 import { AccessSection } from './access-section';
 import { DeitySection } from './deity-section';
 import { FlagToggles } from './flag-toggles';
+import { NearbySection } from './nearby-section';
 import { ShrineHeading } from './shrine-heading';
 import { SocialSection } from './social-section';
 import { SourceSection } from './source-section';
@@ -28,15 +29,14 @@ export function ShrineScreen(): ReactElement {
         <ShrineHeading shrine={shrine} />
         <FlagToggles shrine={shrine} />
       </YStack>
-      <ShrineSections shrine={shrine} />
+      <AfterFirstPaint>
+        <ShrineSections shrine={shrine} />
+      </AfterFirstPaint>
     </ArticleScrollView>
   );
 }
 
-/** These render after the first paint, while the screen slides in, so that a tap opens the shrine at once. */
-function ShrineSections({ shrine }: { shrine: Shrine }): ReactElement | null {
-  const hasPainted = useDeferredValue(true, false);
-  if (!hasPainted) return null;
+function ShrineSections({ shrine }: { shrine: Shrine }): ReactElement {
   return (
     <>
       <VisitList shrineId={shrine.id} />
@@ -50,7 +50,7 @@ function ShrineSections({ shrine }: { shrine: Shrine }): ReactElement | null {
       <AccessSection shrine={shrine} />
       <SocialSection shrine={shrine} />
       <InnerShrineSection shrineId={shrine.id} />
-      <NearbyShrines shrine={shrine} />
+      <NearbySection shrine={shrine} />
       <SourceSection sourceIds={[...shrine.access.sourceIds, ...shrine.sourceIds]} />
     </>
   );

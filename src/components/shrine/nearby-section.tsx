@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ShrineRow } from '@/components/shrine/shrine-row';
 import { GroupedList } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import type { Shrine } from '@/lib/catalog/catalog-types';
 import { findNearbyShrines, formatDistance } from '@/lib/catalog/nearby-shrines';
+import { ShrineRow } from './shrine-row';
 
-export function NearbyShrines({ shrine }: { shrine: Shrine }): ReactElement {
+export function NearbySection({ shrine }: { shrine: Shrine }): ReactElement {
   return (
     <Section title="近くの一の宮">
       <GroupedList>
