@@ -4,7 +4,7 @@ test('the seal book scrolls to its end with 400 photos without mounting them all
   const thumbnails = page.getByTestId('photo-thumbnail');
   const lastCell = page.getByRole('button', { name: /^波上宮、/ });
   await page.goto('/records?scenario=complete&photos=400');
-  await page.getByRole('tab', { name: '朱印帳' }).click();
+  await page.getByRole('tab', { name: '御朱印帳' }).click();
   await expect(thumbnails.first()).toBeVisible();
 
   const mountedCounts: number[] = [];

@@ -13,7 +13,7 @@ export function ExploreScreen(): ReactElement {
     <TopSafeArea>
       <XStack style={CONTENT_COLUMN_STYLE} z={1} gap={10} px="$screenPadding" pt={8} pb={10}>
         <SearchLink />
-        <RoundButton label="全国の地図" icon={MapIcon} onPress={() => router.push('/map')} />
+        <RoundButton label="全国の地図" icon={MapIcon} onPress={() => router.navigate('/map')} />
       </XStack>
       <ScreenScrollView hasTabBar>
         <YStack gap={20}>

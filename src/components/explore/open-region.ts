@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openRegion(regionId: string): void {
-  router.push({ pathname: '/regions/[regionId]', params: { regionId } });
+  router.navigate({ pathname: '/regions/[regionId]', params: { regionId } });
 }

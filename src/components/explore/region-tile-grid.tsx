@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactElement } from 'react';
 import { FlagIcon } from '@/components/shrine/flag-icons';
+import { Badge } from '@/components/ui/badge';
 import { CappedText } from '@/components/ui/capped-text';
 import { Icon } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/screen-layout';
@@ -11,7 +12,7 @@ import { MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useProgress } from '@/hooks/use-notebook';
 import { REGIONS, SHRINES } from '@/lib/catalog/catalog';
-import { describeProgress } from '@/lib/notebook/progress';
+import { describeProgress, isComplete } from '@/lib/notebook/progress';
 import { TILE_SHADOW } from '@/tamagui.config';
 import { RegionTile, TILE_GAP } from './region-tile';
 import { WavePattern } from './wave-pattern';
@@ -19,10 +20,10 @@ import { WavePattern } from './wave-pattern';
 const GRID_COLUMN_COUNT = 40;
 const GRID_ROW_COUNT = 48;
 const GRID_WIDTH_LIMIT = 460;
-// The total stands in the sea north-west of the tiles, which leaves it this much room to grow.
+// At a larger font scale, the total would overlap the tiles.
 const TOTAL_MAX_FONT_SCALE = 1.15;
 
-/** The nine region tiles, with the national total and the link to the inner shrines in the sea around them. */
+/** The nine region tiles, with the national total and the link to the inner shrines in the empty corners. */
 export function RegionTileGrid(): ReactElement {
   const gridWidth = Math.min(useContentWidth(), GRID_WIDTH_LIMIT);
   const cellSize = (gridWidth + TILE_GAP) / GRID_COLUMN_COUNT;
@@ -42,6 +43,7 @@ export function RegionTileGrid(): ReactElement {
 
 function NationalTotal(): ReactElement {
   const progress = useProgress(SHRINES);
+  const isCompleted = isComplete(progress);
   return (
     <YStack self="flex-start" pl={4}>
       <CappedText
@@ -57,7 +59,7 @@ function NationalTotal(): ReactElement {
       <YStack
         accessible
         role="img"
-        aria-label={`${describeProgress(progress)}、御朱印${progress.seal}社、行きたい${progress.wanted}社`}
+        aria-label={`${isCompleted ? '満願、' : ''}${describeProgress(progress)}、御朱印${progress.seal}社、行きたい${progress.wanted}社`}
       >
         <XStack items="baseline" gap={6}>
           <MinchoText fontSize={60} lineHeight={72} allowFontScaling={false}>
@@ -67,7 +69,8 @@ function NationalTotal(): ReactElement {
             / {progress.total}
           </CappedText>
         </XStack>
-        <XStack gap={16}>
+        <XStack items="center" gap={16}>
+          {isCompleted && <Badge tone="accent" label="満願" />}
           {(['seal', 'wanted'] as const).map((flag) => (
             <XStack key={flag} items="center" gap={5}>
               <FlagIcon flag={flag} size={15} />
@@ -87,7 +90,7 @@ function InnerShrineLink(): ReactElement {
     <Touchable
       label="奥宮・聖地の一覧"
       style={{ position: 'absolute', right: 0, bottom: TILE_GAP }}
-      onPress={() => router.push('/inner-shrines')}
+      onPress={() => router.navigate('/inner-shrines')}
     >
       <XStack
         items="center"

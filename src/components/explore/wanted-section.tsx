@@ -31,7 +31,7 @@ export function WantedSection(): ReactElement {
   }
 
   const showAllLink = shrines.length > PREVIEW_ROW_COUNT && (
-    <Touchable label="行きたい一の宮をすべて表示" onPress={() => router.push('/wanted')}>
+    <Touchable label="行きたい一の宮をすべて表示" onPress={() => router.navigate('/wanted')}>
       <BodyText size="footnote" bold color="$accent" text="right">
         すべて表示（{shrines.length}社）
       </BodyText>

@@ -34,7 +34,7 @@ export function CompletionCard(): ReactElement {
             <Divider />
             <XStack px={4}>
               <LabeledDate label="最初の参拝" date={dateRange.first} />
-              <LabeledDate label="最後の参拝" date={dateRange.last} />
+              <LabeledDate label="最近の参拝" date={dateRange.last} />
             </XStack>
           </>
         )}

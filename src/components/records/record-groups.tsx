@@ -3,31 +3,25 @@ import type { ReactElement } from 'react';
 import type { CardGroup } from '@/components/ui/card-list';
 import { ListHeading } from '@/components/ui/list-heading';
 import { useFlaggedShrines, useNotebook } from '@/hooks/use-notebook';
-import { groupByRegion, REGIONS, SHRINES } from '@/lib/catalog/catalog';
-import type { Region, Shrine } from '@/lib/catalog/catalog-types';
+import { groupByRegion, SHRINES } from '@/lib/catalog/catalog';
+import type { Shrine } from '@/lib/catalog/catalog-types';
 import { formatEraYear } from '@/lib/dates/japanese-era';
 import { UNDATED_LABEL } from '@/lib/dates/visit-date';
 import { buildTimeline, type TimelineEntry, type TimelineGroup } from '@/lib/notebook/timeline';
-import { RegionProgressRow } from './region-progress-row';
 import { SealBookHeading, SealBookRow, SEALS_PER_ROW } from './seal-book-row';
 import { TimelineRow } from './timeline-row';
 
 /** The three views of 記録 share one list, so that the header above them stays in place. */
 export type RecordsView = 'regions' | 'timeline' | 'sealBook';
 
-type RecordsRow = { id: string } & (
-  { type: 'region'; region: Region } | { type: 'visit'; entry: TimelineEntry } | { type: 'seals'; shrines: Shrine[] }
-);
+type RecordsRow = { id: string } & ({ type: 'visit'; entry: TimelineEntry } | { type: 'seals'; shrines: Shrine[] });
 
-// These groups are constant: each row subscribes to its own records, so a toggle does not render the list again.
-const CONSTANT_GROUPS: Record<'regions' | 'sealBook', CardGroup<RecordsRow>[]> = {
-  regions: [{ key: 'regions', rows: REGIONS.map((region) => ({ type: 'region', id: region.id, region })) }],
-  sealBook: groupByRegion(SHRINES).map(({ region, rows }) => ({
-    key: `${region.id}-heading`,
-    heading: <SealBookHeading region={region} />,
-    rows: chunk(rows, SEALS_PER_ROW).map((shrines, index) => ({ type: 'seals', id: `${region.id}-${index}`, shrines })),
-  })),
-};
+// These groups are constant: each cell subscribes to its own record, so a toggle does not render the list again.
+const SEAL_BOOK_GROUPS: CardGroup<RecordsRow>[] = groupByRegion(SHRINES).map(({ region, rows }) => ({
+  key: `${region.id}-heading`,
+  heading: <SealBookHeading region={region} />,
+  rows: chunk(rows, SEALS_PER_ROW).map((shrines, index) => ({ type: 'seals', id: `${region.id}-${index}`, shrines })),
+}));
 
 function createYearGroup({ year, entries }: TimelineGroup): CardGroup<RecordsRow> {
   const title = year ? String(Number(year)) : UNDATED_LABEL;
@@ -38,16 +32,16 @@ function createYearGroup({ year, entries }: TimelineGroup): CardGroup<RecordsRow
   };
 }
 
+/** Returns the virtualised rows of `view`. The nine rows of 地方別 are part of the list header instead. */
 export function useRecordGroups(view: RecordsView): CardGroup<RecordsRow>[] {
   const visitedShrines = useFlaggedShrines('visited');
   const visits = useNotebook((notebook) => notebook.visits);
-  return view === 'timeline' ? buildTimeline(visitedShrines, visits).map(createYearGroup) : CONSTANT_GROUPS[view];
+  if (view === 'timeline') return buildTimeline(visitedShrines, visits).map(createYearGroup);
+  return view === 'sealBook' ? SEAL_BOOK_GROUPS : [];
 }
 
 export function renderRecordsRow(row: RecordsRow): ReactElement {
   switch (row.type) {
-    case 'region':
-      return <RegionProgressRow region={row.region} />;
     case 'visit':
       return <TimelineRow shrine={row.entry.shrine} visit={row.entry.visit} />;
     case 'seals':

@@ -19,15 +19,16 @@ import { getLiveRows } from '@/lib/notebook/notebook';
 import { countProgress, isComplete } from '@/lib/notebook/progress';
 import { CompletionCard } from './completion-card';
 import { renderRecordsRow, useRecordGroups, type RecordsView } from './record-groups';
+import { RegionProgressCard } from './region-progress-card';
 import { SummaryCard } from './summary-card';
 
 const VIEW_CHOICES: Choice<RecordsView>[] = [
   { value: 'regions', label: '地方別' },
   { value: 'timeline', label: '年表' },
-  { value: 'sealBook', label: '朱印帳' },
+  { value: 'sealBook', label: '御朱印帳' },
 ];
 
-const openBulkEntry = (): void => router.push('/bulk-entry');
+const openBulkEntry = (): void => router.navigate('/bulk-entry');
 
 export function RecordsScreen(): ReactElement {
   const [view, setView] = useState<RecordsView>('regions');
@@ -41,12 +42,18 @@ export function RecordsScreen(): ReactElement {
   });
 
   const header = (
-    <YStack gap="$cardGap" pb={view === 'regions' ? '$cardGap' : 0}>
+    <YStack gap="$cardGap">
       <SummaryCard />
       {hasRecords && <SegmentedControl label="記録の表示" choices={VIEW_CHOICES} value={view} onChange={setView} />}
       {isCompleted && view !== 'timeline' && <CompletionCard />}
+      {hasRecords && view === 'regions' && <RegionProgressCard />}
     </YStack>
   );
+
+  function renderEmptyState(): ReactElement | undefined {
+    if (!hasRecords) return <NoRecords title="まだ記録がありません" />;
+    return view === 'timeline' ? <NoRecords title="まだ参拝の記録がありません" /> : undefined;
+  }
 
   return (
     <TopSafeArea>
@@ -57,7 +64,7 @@ export function RecordsScreen(): ReactElement {
         groups={hasRecords ? groups : []}
         renderRow={renderRecordsRow}
         header={header}
-        emptyState={<NoRecords title={hasRecords ? 'まだ参拝の記録がありません' : 'まだ記録がありません'} />}
+        emptyState={renderEmptyState()}
       />
     </TopSafeArea>
   );

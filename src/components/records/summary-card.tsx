@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { useProgress } from '@/hooks/use-notebook';
 import { SHRINES } from '@/lib/catalog/catalog';
+import { isComplete } from '@/lib/notebook/progress';
 import { ProgressRing } from './progress-ring';
 
 export function SummaryCard(): ReactElement {
@@ -18,11 +19,15 @@ export function SummaryCard(): ReactElement {
       <YStack flex={1} gap={2}>
         <CountRow icon={<FlagIcon flag="seal" size={17} />} label="御朱印" count={progress.seal} />
         <CountRow icon={<FlagIcon flag="wanted" size={17} />} label="行きたい" count={progress.wanted} />
-        <CountRow
-          icon={<Icon icon={Compass} color="textSecondary" size={17} />}
-          label="満願まで"
-          count={progress.total - progress.visited}
-        />
+        {isComplete(progress) ? (
+          <CountRow icon={<FlagIcon flag="visited" size={17} />} label="参拝済み" count={progress.visited} />
+        ) : (
+          <CountRow
+            icon={<Icon icon={Compass} color="textSecondary" size={17} />}
+            label="満願まで"
+            count={progress.total - progress.visited}
+          />
+        )}
       </YStack>
     </Card>
   );
@@ -30,7 +35,7 @@ export function SummaryCard(): ReactElement {
 
 function CountRow({ icon, label, count }: { icon: ReactElement; label: string; count: number }): ReactElement {
   return (
-    <XStack accessible role="img" aria-label={`${label}${count}社`} items="center" gap={8}>
+    <XStack accessible aria-label={`${label}${count}社`} items="center" gap={8}>
       {icon}
       <BodyText flex={1} size="footnote" secondary>
         {label}

@@ -20,11 +20,11 @@ export function SettingsScreen(): ReactElement {
     <TopSafeArea>
       <ScreenTitle title="設定" />
       <ScreenScrollView hasTabBar>
-        <SyncStatusCard onPress={() => router.push('/backup')} />
+        <SyncStatusCard onPress={() => router.navigate('/backup')} />
         <Section title="データ">
           <GroupedList>
-            <GroupedRow icon={Share} title="記録を書き出す" value="JSON" onPress={() => router.push('/export')} />
-            <GroupedRow icon={Download} title="記録を読み込む" onPress={() => router.push('/import')} />
+            <GroupedRow icon={Share} title="記録を書き出す" value="JSON" onPress={() => router.navigate('/export')} />
+            <GroupedRow icon={Download} title="記録を読み込む" onPress={() => router.navigate('/import')} />
           </GroupedList>
         </Section>
         <Section title="プライバシー">
@@ -35,8 +35,8 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="アプリ">
           <GroupedList>
-            <GroupedRow icon={ShieldCheck} title="プライバシーについて" onPress={() => router.push('/privacy')} />
-            <GroupedRow icon={BookMarked} title="データの出典" onPress={() => router.push('/data-sources')} />
+            <GroupedRow icon={ShieldCheck} title="プライバシーについて" onPress={() => router.navigate('/privacy')} />
+            <GroupedRow icon={BookMarked} title="データの出典" onPress={() => router.navigate('/data-sources')} />
             <GroupedRow icon={Info} title="バージョン" value={Constants.expoConfig?.version} />
           </GroupedList>
         </Section>

@@ -3,15 +3,26 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { openRegion } from '@/components/explore/open-region';
+import { GroupedList } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useProgress } from '@/hooks/use-notebook';
-import { getRegionShrines } from '@/lib/catalog/catalog';
+import { getRegionShrines, REGIONS } from '@/lib/catalog/catalog';
 import type { Region } from '@/lib/catalog/catalog-types';
 import { describeProgress } from '@/lib/notebook/progress';
 
-export function RegionProgressRow({ region }: { region: Region }): ReactElement {
+export function RegionProgressCard(): ReactElement {
+  return (
+    <GroupedList>
+      {REGIONS.map((region) => (
+        <RegionProgressRow key={region.id} region={region} />
+      ))}
+    </GroupedList>
+  );
+}
+
+function RegionProgressRow({ region }: { region: Region }): ReactElement {
   const progress = useProgress(getRegionShrines(region.id));
   // The text columns grow with the text size, so that the bars stay aligned.
   const { fontScale } = useWindowDimensions();
