@@ -19,24 +19,25 @@
 
       /* Makes the browser's versions of native controls look as they do on a phone. */
 
+      /* Each selector ends in its `:has()`. A combinator after it would restyle the whole page on every change. */
       div:has(> input[role='switch']) {
         width: 50px !important;
         height: 30px !important;
       }
 
-      div:has(> input[role='switch']) > div:nth-child(1) {
+      div:has(+ div + input[role='switch']) {
         height: 100%;
         border-radius: 15px !important;
       }
 
-      div:has(> input[role='switch']) > div:nth-child(2) {
+      div:has(+ input[role='switch']) {
         background-color: white !important;
         transform: translate(2px, 2px);
         width: 26px !important;
         height: 26px !important;
       }
 
-      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+      div:has(+ input[role='switch']:checked) {
         transform: translate(-8px, 2px);
       }
 

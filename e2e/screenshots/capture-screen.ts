@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const TOUCH_TARGET_SIZE = 44;
 const ANIMATION_DURATION_MS = 700;
 // The rules that carry over to a phone: names, states and contrast.
 const ACCESSIBILITY_RULES = [
@@ -19,9 +20,23 @@ const ACCESSIBILITY_RULES = [
   'color-contrast',
 ];
 
+const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'textbox', 'searchbox'] as const;
+
+/** Describes each control whose width or height is below `TOUCH_TARGET_SIZE`. */
+function findSmallTargets(page: Page): Promise<string[]> {
+  const controls = CONTROL_ROLES.map((role) => page.getByRole(role)).reduce((union, locator) => union.or(locator));
+  return controls.evaluateAll(
+    (elements: HTMLElement[], minimumSize) =>
+      elements
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize)
+        .map(({ ariaLabel, offsetWidth, offsetHeight }) => `${ariaLabel}: ${offsetWidth} × ${offsetHeight}`),
+    TOUCH_TARGET_SIZE,
+  );
+}
+
 /**
  * Declares one screenshot: opens `url`, runs `prepare`, and writes `screenshots/<project>/<name>.png`.
- * At 390 points the screen is also checked with axe.
+ * Its touch targets are measured, and at 390 points it is also checked with axe.
  */
 export function captureScreen(name: string, url: string, prepare?: (page: Page) => Promise<unknown>): void {
   test(name, async ({ page, viewport }, { project }) => {
@@ -34,6 +49,7 @@ export function captureScreen(name: string, url: string, prepare?: (page: Page) 
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
 
+    expect(await findSmallTargets(page)).toEqual([]);
     if (viewport?.width !== 390) return;
     const { violations } = await new AxeBuilder({ page }).withRules(ACCESSIBILITY_RULES).analyze();
     expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
