@@ -53,7 +53,7 @@ export function MapScreenLayout({ title, shrines, collapsedDetent, isGroupedByRe
   return (
     <View flex={1} overflow="hidden" bg="$mapSea">
       <ShrineMap viewport={viewport} shrines={shrines} filteredShrines={filteredShrines} />
-      {/* A provider inside the screen hides the sheet with it, which keeps the detent and the scroll position. */}
+      {/* On a phone this only returns its children. In the preview it hosts the sheet, which must hide with the screen. */}
       <TrueSheetProvider>
         <TrueSheet
           scrollable
