@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { LatLng } from '@/lib/catalog/catalog-types';
 import type { LocationService } from '@/services/location';
@@ -10,9 +11,11 @@ export type LocationFailure = 'denied' | 'servicesOff' | 'noFix';
 export type CurrentPosition = {
   /** Defined only while permission is granted. It is held in memory for as long as the screen. */
   position: LatLng | undefined;
+  /** Never `noFix` while `position` is defined. */
   failure: LocationFailure | undefined;
+  /** True while `requestPosition` is pending and `position` is undefined. */
   isLocating: boolean;
-  /** Asks for permission if needed. Resolves to undefined after setting `failure`. */
+  /** Asks for permission if needed. Resolves to a new fix, or to undefined when there is none. */
   requestPosition: () => Promise<LatLng | undefined>;
   dismissFailure: () => void;
 };
@@ -35,16 +38,22 @@ async function promptForPosition(location: LocationService): Promise<LatLng | Lo
   return (await getPositionWithTimeout(location)) ?? 'noFix';
 }
 
-/** Never prompts by itself. With permission, the position is read on mount and on each return to the foreground. */
+/** Never prompts by itself. With permission, it reads the position whenever its screen becomes visible. */
 export function useCurrentPosition(): CurrentPosition {
   const { location, lifecycle } = useServices();
+  const isFocused = useIsFocused();
   const [position, setPosition] = useState<LatLng>();
   const [failure, setFailure] = useState<LocationFailure>();
-  const [isLocating, setIsLocating] = useState(false);
+  const [isRequesting, setIsRequesting] = useState(false);
 
   useEffect(() => {
+    if (!isFocused) return undefined;
+    let wasForeground = false;
     async function refreshPosition(): Promise<void> {
-      if (!lifecycle.isForeground()) return;
+      // iOS also notifies on changes between `active` and `inactive`, which are both the foreground.
+      const hasEnteredForeground = lifecycle.isForeground() && !wasForeground;
+      wasForeground = lifecycle.isForeground();
+      if (!hasEnteredForeground) return;
       const isGranted = (await location.getPermission()) === 'granted';
       const latestPosition = isGranted ? await getPositionWithTimeout(location) : undefined;
       if (latestPosition) setFailure(undefined);
@@ -52,13 +61,13 @@ export function useCurrentPosition(): CurrentPosition {
     }
     void refreshPosition();
     return lifecycle.subscribe(() => void refreshPosition());
-  }, [location, lifecycle]);
+  }, [location, lifecycle, isFocused]);
 
   async function requestPosition(): Promise<LatLng | undefined> {
     setFailure(undefined);
-    setIsLocating(true);
+    setIsRequesting(true);
     const result = await promptForPosition(location);
-    setIsLocating(false);
+    setIsRequesting(false);
     if (typeof result === 'string') {
       setFailure(result);
       if (result !== 'noFix') setPosition(undefined);
@@ -68,5 +77,11 @@ export function useCurrentPosition(): CurrentPosition {
     return result;
   }
 
-  return { position, failure, isLocating, requestPosition, dismissFailure: () => setFailure(undefined) };
+  return {
+    position,
+    failure: position && failure === 'noFix' ? undefined : failure,
+    isLocating: isRequesting && !position,
+    requestPosition,
+    dismissFailure: () => setFailure(undefined),
+  };
 }
