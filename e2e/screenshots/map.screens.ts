@@ -18,15 +18,20 @@ async function expandSheet(page: Page): Promise<void> {
   await page.mouse.up();
 }
 
+/** Taps the centre of a pin, where the target of a neighbour may be on top. */
+async function tapPin(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.getByLabel(`：${name}（`).click({ force: true });
+}
+
 for (const { id } of regions) captureScreen(`map-${id}`, `/regions/${id}?scenario=in-progress`);
 
 captureScreen('map-national', '/map?scenario=in-progress');
 captureScreen('map-national-empty', '/map?scenario=empty');
 captureScreen('map-national-complete', '/map?scenario=complete');
 captureScreen('map-national-list', '/map?scenario=in-progress', expandSheet);
-captureScreen('map-national-zoomed', '/map?scenario=in-progress', (page) =>
-  page.getByRole('button', { name: '周辺を拡大：賀茂別雷神社' }).press('Enter'),
-);
+captureScreen('map-national-zoomed', '/map?scenario=in-progress', (page) => tapPin(page, '賀茂別雷神社'));
+captureScreen('map-national-zoomed-suwa', '/map?scenario=in-progress', (page) => tapPin(page, '諏訪大社 上社本宮'));
 captureScreen('map-filtered', '/regions/kinki?scenario=in-progress', (page) =>
   page.getByRole('radio', { name: '未参拝' }).click(),
 );

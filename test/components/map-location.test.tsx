@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { POSITION_TIMEOUT_MS } from '@/hooks/use-current-position';
+import type { LatLng } from '@/lib/catalog/catalog-types';
 import type { FakeLocationState } from '../../dev/fakes/location';
 import { advanceTime, renderApp } from '../support/render-app';
 import { createTestServices, type TestServices } from '../support/test-services';
@@ -91,6 +93,90 @@ test('a fix that never arrives times out with a hint', async () => {
   await advanceTime(POSITION_TIMEOUT_MS);
 
   expect(screen.getByText('現在地を取得できません')).toBeOnTheScreen();
+});
+
+describe('with a known position', () => {
+  const KYOTO_STATION = { lat: 34.99, lng: 135.76 };
+
+  /** Presses the locate button. The new fix stays pending until `resolveFix` is called. */
+  async function locateWithPendingFix() {
+    const { press, services } = await renderWithLocation({ permission: 'granted' }, '/regions/shikoku');
+    let resolvePosition: (position: LatLng) => void;
+    services.location.getPosition = () => new Promise((resolve) => (resolvePosition = resolve));
+    await press('button', LOCATE_LABEL);
+    return { press, resolveFix: (position: LatLng) => act(() => resolvePosition(position)) };
+  }
+
+  test('the map moves to it before the new fix arrives', async () => {
+    await locateWithPendingFix();
+
+    expect(screen.getByTestId('tile-map')).toHaveAccessibilityValue({ text: '35.68,139.77' });
+  });
+
+  test('the map then follows the new fix', async () => {
+    const { resolveFix } = await locateWithPendingFix();
+
+    await resolveFix(KYOTO_STATION);
+
+    expect(screen.getByTestId('tile-map')).toHaveAccessibilityValue({ text: '34.99,135.76' });
+  });
+
+  test('the new fix does not undo a later move by the user', async () => {
+    const { press, resolveFix } = await locateWithPendingFix();
+    await press('button', '全体を表示');
+
+    await resolveFix(KYOTO_STATION);
+
+    expect(screen.getByTestId('tile-map')).not.toHaveAccessibilityValue({ text: '34.99,135.76' });
+  });
+
+  test('a timeout shows no hint', async () => {
+    await locateWithPendingFix();
+
+    await advanceTime(POSITION_TIMEOUT_MS);
+
+    expect(screen.queryByText('現在地を取得できません')).not.toBeOnTheScreen();
+  });
+});
+
+describe('reading the position without a press', () => {
+  test.each([
+    { screenState: 'focused', isCovered: false, expectedCount: 1 },
+    { screenState: 'covered', isCovered: true, expectedCount: 0 },
+  ])(
+    'a $screenState map reads it $expectedCount times on return to the foreground',
+    async ({ isCovered, expectedCount }) => {
+      const { services } = await renderWithLocation({ permission: 'granted' });
+      if (isCovered) await act(() => router.push('/shrines/tosa-tosa'));
+      const getPosition = jest.spyOn(services.location, 'getPosition');
+
+      await changeInSystemSettings(services, {});
+
+      expect(getPosition).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  test('a change of app state within the foreground does not read it', async () => {
+    const services = createTestServices();
+    services.location.state.permission = 'granted';
+    const subscribe = jest.spyOn(services.lifecycle, 'subscribe');
+    await renderApp('/regions/kanto', { services });
+    const getPosition = jest.spyOn(services.location, 'getPosition');
+
+    await act(() => subscribe.mock.calls.forEach(([listener]) => listener()));
+
+    expect(getPosition).not.toHaveBeenCalled();
+  });
+
+  test('a map notices on focus that permission was revoked while it was covered', async () => {
+    const { services } = await renderWithLocation({ permission: 'granted' });
+    await act(() => router.push('/shrines/tosa-tosa'));
+    await changeInSystemSettings(services, { permission: 'denied' });
+
+    await act(() => router.back());
+
+    expect(queryPositionDot()).not.toBeOnTheScreen();
+  });
 });
 
 test('granting permission in system settings replaces the hint with the dot', async () => {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import type { PinSize } from '@/lib/map/pin-layout';
 import { drawPin, type PinKind } from '@/services/map/pin-drawing';
-import { PALETTES, type ColorScheme } from '@/tamagui.config';
+import { PALETTES, TOUCH_TARGET_SIZE, type ColorScheme } from '@/tamagui.config';
 
 const PIN_DIRECTORY = path.resolve(__dirname, '../../assets/map/pins');
 // Allows for antialiasing that differs between builds of the rasteriser.
@@ -22,6 +22,15 @@ test.each(imageNames)('%s.png matches the current drawing and palette', async (n
 
   const differences = [...drawnPixels].map((channel, index) => Math.abs(channel - (storedPixels[index] ?? Infinity)));
   expect(Math.max(...differences)).toBeLessThanOrEqual(CHANNEL_TOLERANCE);
+});
+
+test.each([1, 2, 3])('every image at pixel ratio %d is as large as a touch target', async (pixelRatio) => {
+  const suffix = pixelRatio === 1 ? '' : `@${pixelRatio}x`;
+
+  for (const name of imageNames) {
+    const { width, height } = await sharp(path.join(PIN_DIRECTORY, `${name}${suffix}.png`)).metadata();
+    expect([width / pixelRatio, height / pixelRatio]).toEqual([TOUCH_TARGET_SIZE, TOUCH_TARGET_SIZE]);
+  }
 });
 
 test('each shrine state differs from the others without colour', () => {

@@ -3,12 +3,14 @@ import { act, fireEvent, isHiddenFromAccessibility, render, screen } from '@test
 import Constants from 'expo-constants';
 import React from 'react';
 import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { MapHandle, MapPin, TileMapProps } from '@/services/map/map-service';
 import { createNativeMapService } from '@/services/map/native-map-service';
 import { NativeTileMap, TILE_TIMEOUT_MS } from '@/services/map/native-tile-map';
 
 const mockAnimateToRegion = jest.fn();
 
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual<typeof React>('react');
@@ -28,7 +30,7 @@ const PIN: MapPin = {
   position: { lat: 33.6, lng: 133.6 },
   kind: 'unmarked',
   size: 'large',
-  clearance: Infinity,
+  isCrowded: false,
   accessibilityLabel: '土佐神社',
 };
 
@@ -80,14 +82,24 @@ test('the initial camera becomes a region that fills the viewport', async () => 
   });
 });
 
-test('moveCamera animates to the region of the camera', async () => {
-  const ref = React.createRef<MapHandle>();
-  await renderMap({ ref });
+test.each([
+  { isReducedMotion: false, expectedDurationMs: 500 },
+  { isReducedMotion: true, expectedDurationMs: 0 },
+])(
+  'moveCamera takes $expectedDurationMs ms when isReducedMotion is $isReducedMotion',
+  async ({ isReducedMotion, expectedDurationMs }) => {
+    jest.mocked(useReducedMotion).mockReturnValue(isReducedMotion);
+    const ref = React.createRef<MapHandle>();
+    await renderMap({ ref });
 
-  ref.current?.moveCamera({ center: { lat: 36, lng: 138 }, scale: 400 });
+    ref.current?.moveCamera({ center: { lat: 36, lng: 138 }, scale: 400 });
 
-  expect(mockAnimateToRegion).toHaveBeenCalledWith(expect.objectContaining({ latitude: 36, longitudeDelta: 1 }));
-});
+    expect(mockAnimateToRegion).toHaveBeenLastCalledWith(
+      expect.objectContaining({ latitude: 36, longitudeDelta: 1 }),
+      expectedDurationMs,
+    );
+  },
+);
 
 test.each([
   { longitudeDelta: 4, expectedCalls: [[CAMERA]] },
@@ -110,6 +122,13 @@ test.each(['unmarked', 'wanted', 'visited', 'seal'] as const)(
     expect(getMarkerImages()).toEqual(isAndroid ? { imageProp: image } : { childImage: image });
   },
 );
+
+test('the child view of a small pin on iOS is as large as a touch target', async () => {
+  await renderMap({ pins: [{ ...PIN, size: 'small' }] });
+
+  const childStyles = getMarker().children.map((child): unknown => typeof child === 'object' && child.props.style);
+  expect(childStyles).toEqual(isAndroid ? [] : [{ width: 44, height: 44 }]);
+});
 
 test('a change of state replaces the marker', async () => {
   const { update } = await renderMap();

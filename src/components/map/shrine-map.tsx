@@ -1,11 +1,12 @@
-import { View } from '@tamagui/core';
 import { useRef, useState, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 import { openShrine } from '@/components/shrine/open-shrine';
 import { useCurrentPosition } from '@/hooks/use-current-position';
 import { useTileStatus } from '@/hooks/use-tile-status';
-import type { LatLng, Shrine } from '@/lib/catalog/catalog-types';
-import { fitCamera, isSimilarCamera, type Camera, type Size } from '@/lib/map/map-camera';
+import type { Shrine } from '@/lib/catalog/catalog-types';
+import { fitCamera, isSimilarCamera, type Camera, type ScreenPoint, type Size } from '@/lib/map/map-camera';
 import { quantizeScale } from '@/lib/map/pin-layout';
+import { CROWDED_PIN_SCALE, findIntendedPin } from '@/lib/map/pin-press';
 import type { MapHandle } from '@/services/map/map-service';
 import { CONTROL_SIZE, SCREEN_PADDING } from '@/tamagui.config';
 import { CameraButtons, getCameraButtonsArea } from './camera-buttons';
@@ -13,14 +14,11 @@ import { LocationHint } from './location-hint';
 import { MapSurface } from './map-surface';
 import { CONTROL_GAP, MapTopBar, useTopBarHeight } from './map-top-bar';
 import { TILE_NOTICE_HEIGHT, TileNotice } from './tile-notice';
+import { useLocateCamera } from './use-locate-camera';
 import { useShrinePins } from './use-shrine-pins';
 
-/** The space around the outermost shrines, in points. It holds half a pin and a name. */
-const FIT_MARGIN = 34;
-
-// In points per degree.
-const CROWDED_PIN_SCALE = 140;
-const CURRENT_POSITION_SCALE = 400;
+/** The space around the outermost shrines, in points. It holds half a target, and a name or a displacement. */
+const FIT_MARGINS = { top: 26, bottom: 42, left: 34 };
 
 type Props = {
   viewport: Size;
@@ -32,38 +30,52 @@ type Props = {
 /** The map area: pins, floating controls and notices. */
 export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactElement {
   const mapRef = useRef<MapHandle>(null);
+  const touchPointRef = useRef<ScreenPoint>(undefined);
   const [movedCamera, setMovedCamera] = useState<Camera>();
   const tileStatus = useTileStatus();
-  const { position, failure, isLocating, requestPosition, dismissFailure } = useCurrentPosition();
+  const currentPosition = useCurrentPosition();
+  const { position, failure, isLocating, dismissFailure } = currentPosition;
 
   const coveredHeight = useTopBarHeight() + (tileStatus.isOutlineVisible ? CONTROL_GAP + TILE_NOTICE_HEIGHT : 0);
   const fittedCamera = fitCamera(shrines, viewport, {
-    top: coveredHeight + FIT_MARGIN,
+    ...FIT_MARGINS,
+    top: coveredHeight + FIT_MARGINS.top,
     right: SCREEN_PADDING + CONTROL_SIZE + CONTROL_GAP,
-    bottom: FIT_MARGIN,
-    left: FIT_MARGIN,
   });
   const camera = movedCamera ?? fittedCamera;
   const isFitted = isSimilarCamera(camera, fittedCamera);
   const pins = useShrinePins(filteredShrines, quantizeScale(camera.scale));
+  const { showCurrentPosition, trackCamera } = useLocateCamera(currentPosition, camera.scale, (target) =>
+    mapRef.current?.moveCamera(target),
+  );
 
-  function zoomTo(center: LatLng, minimumScale: number): void {
-    mapRef.current?.moveCamera({ center, scale: Math.max(camera.scale, minimumScale) });
+  function handleCameraChange(nextCamera: Camera): void {
+    trackCamera(nextCamera);
+    setMovedCamera(nextCamera);
+  }
+
+  /** Observes a touch without claiming it, because a native marker does not report where it was pressed. */
+  function recordTouchPoint({ nativeEvent }: GestureResponderEvent): boolean {
+    // The map starts at the top left corner of the screen.
+    touchPointRef.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    return false;
   }
 
   function handlePinPress(shrineId: string): void {
-    const pin = pins.find(({ id }) => id === shrineId);
-    if (pin?.isCrowded) zoomTo(pin.position, CROWDED_PIN_SCALE);
-    else openShrine(shrineId);
-  }
-
-  async function showCurrentPosition(): Promise<void> {
-    const currentPosition = await requestPosition();
-    if (currentPosition) zoomTo(currentPosition, CURRENT_POSITION_SCALE);
+    const reportedPin = pins.find(({ id }) => id === shrineId);
+    if (!reportedPin) return;
+    const { isCrowded, site } = findIntendedPin(
+      { reportedPin, touchPoint: touchPointRef.current },
+      pins,
+      camera,
+      viewport,
+    );
+    if (isCrowded) mapRef.current?.moveCamera({ center: site, scale: CROWDED_PIN_SCALE });
+    else openShrine(site.id);
   }
 
   return (
-    <View position="relative" {...viewport}>
+    <View style={viewport} onStartShouldSetResponderCapture={recordTouchPoint}>
       <MapSurface
         ref={mapRef}
         tileStatus={tileStatus}
@@ -76,7 +88,7 @@ export function ShrineMap({ viewport, shrines, filteredShrines }: Props): ReactE
         pins={pins}
         currentPosition={position}
         onPinPress={handlePinPress}
-        onCameraChange={setMovedCamera}
+        onCameraChange={handleCameraChange}
       />
       <CameraButtons
         isLocating={isLocating}

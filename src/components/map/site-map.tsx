@@ -24,7 +24,7 @@ export function SiteMap({ name, position }: { name: string; position: LatLng }):
     position,
     kind: 'site',
     size: 'large',
-    clearance: Infinity,
+    isCrowded: false,
     accessibilityLabel: name,
   };
 

@@ -1,30 +1,30 @@
 import type { LatLng } from '@/lib/catalog/catalog-types';
 import { projectPosition, unprojectPoint, type ScreenPoint } from './map-camera';
+import { measureDistance, separatePoints } from './point-separation';
 
 export type PinSize = 'small' | 'medium' | 'large';
 
 export const PIN_DIAMETERS: Record<PinSize, number> = { small: 10.5, medium: 21, large: 28 };
 
-/** The least distance between the centres of two pins, in points. */
-export const PIN_SPACINGS: Record<PinSize, number> = { small: 8.5, medium: 22, large: 30 };
+/** The side of the square touch target of a pin of any size, in points. */
+export const PIN_TARGET_SIZE = 44;
 
-/** A finger cannot choose between pins whose centres are closer than this, in points. */
-const SELECTABLE_DISTANCE = 20;
+/** The least distance between the centres of two pins, in points. */
+export const PIN_SPACINGS: Record<PinSize, number> = { small: 8, medium: 22, large: PIN_TARGET_SIZE };
+
+/** A medium pin with at most this many neighbours is spread like a large one. Denser groups would leave the land. */
+const SPREAD_NEIGHBOR_LIMIT = 2;
 
 const MEDIUM_PIN_SCALE = 36;
 const LARGE_PIN_SCALE = 80;
 const SCALE_STEPS_PER_DOUBLING = 8;
-const OVERLAP_TOLERANCE = 0.5;
-const ITERATION_LIMIT = 200;
 
 export type PinPlacement<Site> = {
   site: Site;
   /** Where the pin is drawn. It differs from the position of `site` only as far as other pins require. */
   position: LatLng;
   size: PinSize;
-  /** The distance to the nearest other pin, in points. */
-  clearance: number;
-  /** True when the map must zoom in before this pin can be chosen. */
+  /** True when another pin is closer than `PIN_TARGET_SIZE`, so that a tap cannot choose between them. */
   isCrowded: boolean;
 };
 
@@ -33,18 +33,22 @@ export function quantizeScale(scale: number): number {
   return 2 ** (Math.floor(Math.log2(scale) * SCALE_STEPS_PER_DOUBLING) / SCALE_STEPS_PER_DOUBLING);
 }
 
-/** Chooses the pin size for `scale`, and moves pins apart until none covers another. */
+/** Chooses the pin size for `scale`, and moves pins apart to the spacing of that size. */
 export function layOutPins<Site extends LatLng>(sites: readonly Site[], scale: number): PinPlacement<Site>[] {
   const size = getPinSize(scale);
-  const points = sites.map((site) => ({ site, ...projectPosition(site, scale) }));
-  for (let iteration = 0; iteration < ITERATION_LIMIT; iteration++) {
-    if (separatePoints(points, PIN_SPACINGS[size]) < OVERLAP_TOLERANCE) break;
+  const points = sites.map((site) => ({ site, spacing: PIN_SPACINGS[size], ...projectPosition(site, scale) }));
+  if (size === 'medium') {
+    for (const point of points) {
+      if (countNeighbors(point, points) <= SPREAD_NEIGHBOR_LIMIT) point.spacing = PIN_TARGET_SIZE;
+    }
   }
-  return points.map((point) => {
-    const clearance = measureClearance(point, points);
-    const position = unprojectPoint(point, scale);
-    return { site: point.site, position, size, clearance, isCrowded: clearance < SELECTABLE_DISTANCE };
-  });
+  separatePoints(points);
+  return points.map((point) => ({
+    site: point.site,
+    position: unprojectPoint(point, scale),
+    size,
+    isCrowded: countNeighbors(point, points) > 0,
+  }));
 }
 
 function getPinSize(scale: number): PinSize {
@@ -52,33 +56,6 @@ function getPinSize(scale: number): PinSize {
   return scale >= MEDIUM_PIN_SCALE ? 'medium' : 'small';
 }
 
-/** Moves each pair of `points` that is closer than `spacing` apart, in place. Returns the largest overlap found. */
-function separatePoints(points: readonly ScreenPoint[], spacing: number): number {
-  let largestOverlap = 0;
-  const sortedPoints = [...points].sort((first, second) => first.x - second.x);
-  sortedPoints.forEach((point, index) => {
-    for (let otherIndex = index + 1; otherIndex < points.length; otherIndex++) {
-      const other = sortedPoints[otherIndex];
-      if (!other || other.x - point.x >= spacing) break;
-      const overlap = spacing - measureDistance(point, other);
-      if (overlap <= 0) continue;
-      const angle = Math.atan2(other.y - point.y, other.x - point.x);
-      const shiftX = (Math.cos(angle) * overlap) / 2;
-      const shiftY = (Math.sin(angle) * overlap) / 2;
-      point.x -= shiftX;
-      point.y -= shiftY;
-      other.x += shiftX;
-      other.y += shiftY;
-      largestOverlap = Math.max(largestOverlap, overlap);
-    }
-  });
-  return largestOverlap;
-}
-
-function measureClearance(point: ScreenPoint, points: readonly ScreenPoint[]): number {
-  return Math.min(...points.map((other) => (other === point ? Infinity : measureDistance(point, other))));
-}
-
-function measureDistance(first: ScreenPoint, second: ScreenPoint): number {
-  return Math.hypot(second.x - first.x, second.y - first.y);
+function countNeighbors(point: ScreenPoint, points: readonly ScreenPoint[]): number {
+  return points.filter((other) => other !== point && measureDistance(point, other) < PIN_TARGET_SIZE).length;
 }

@@ -11,8 +11,8 @@ export type MapPin = {
   position: LatLng;
   kind: PinKind;
   size: PinSize;
-  /** The distance to the nearest other pin, in points. */
-  clearance: number;
+  /** True when the target overlaps that of another pin. A press then zooms in. */
+  isCrowded: boolean;
   /** Written beside the pin by a view that has no place names of its own. */
   name: string;
   accessibilityLabel: string;

@@ -2,9 +2,9 @@ import { PIN_IMAGES } from '@assets/map/pin-images.generated';
 import type { ReactElement } from 'react';
 import { Image, Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
+import { PIN_TARGET_SIZE } from '@/lib/map/pin-layout';
 import type { ColorScheme } from '@/tamagui.config';
 import type { MapPin } from './map-service';
-import { getPinImageSize } from './pin-drawing';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -12,7 +12,6 @@ type Props = { pin: MapPin; colorScheme: ColorScheme; onPress?: (pinId: string) 
 
 export function NativeMarker({ pin, colorScheme, onPress }: Props): ReactElement {
   const image = PIN_IMAGES[`${colorScheme}-${pin.size}-${pin.kind}`];
-  const imageSize = getPinImageSize(pin.size);
   const markerProps = {
     coordinate: { latitude: pin.position.lat, longitude: pin.position.lng },
     onPress: () => onPress?.(pin.id),
@@ -24,7 +23,7 @@ export function NativeMarker({ pin, colorScheme, onPress }: Props): ReactElement
   }
   return (
     <Marker {...markerProps}>
-      <Image source={image} style={{ width: imageSize, height: imageSize }} />
+      <Image source={image} style={{ width: PIN_TARGET_SIZE, height: PIN_TARGET_SIZE }} />
     </Marker>
   );
 }

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { transformCamera, type Camera, type Size } from '@/lib/map/map-camera';
 import type { TileMapProps } from './map-service';
 import { NativeMarker } from './native-marker';
 
 export const TILE_TIMEOUT_MS = 10_000;
+const MOVE_DURATION_MS = 500;
 
 function convertCameraToRegion(camera: Camera, viewport: Size): Region {
   const north = transformCamera(camera, { x: 0, y: viewport.height / 2 }, 1).center.lat;
@@ -32,9 +34,10 @@ export function NativeTileMap({ ref, onTilesLoad, onTilesError, ...props }: Tile
   const isInteractive = onPinPress !== undefined;
   const mapRef = useRef<MapView>(null);
   const [hasLoaded, setHasLoaded] = useState(false);
+  const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
 
   useImperativeHandle(ref, () => ({
-    moveCamera: (camera) => mapRef.current?.animateToRegion(convertCameraToRegion(camera, viewport)),
+    moveCamera: (camera) => mapRef.current?.animateToRegion(convertCameraToRegion(camera, viewport), moveDurationMs),
   }));
 
   const reportTimeout = useEffectEvent(onTilesError);
@@ -54,7 +57,8 @@ export function NativeTileMap({ ref, onTilesLoad, onTilesError, ...props }: Tile
     if (region.longitudeDelta > 0) onCameraChange?.(convertRegionToCamera(region, viewport));
   }
 
-  // Native markers take no accessibility label, so screen readers use the list of the same shrines instead.
+  // `Marker` does not pass `accessibilityLabel` to the native marker, and `title` opens a callout on each press.
+  // Screen readers use the list of the same shrines instead.
   return (
     <View aria-hidden>
       <MapView

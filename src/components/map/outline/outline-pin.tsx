@@ -1,18 +1,19 @@
 import { View } from '@tamagui/core';
-import clamp from 'lodash-es/clamp';
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/hooks/use-palette';
 import type { ScreenPoint } from '@/lib/map/map-camera';
-import { PIN_DIAMETERS } from '@/lib/map/pin-layout';
+import { PIN_TARGET_SIZE } from '@/lib/map/pin-layout';
 import type { MapPin } from '@/services/map/map-service';
 import { drawPin } from '@/services/map/pin-drawing';
-import { TOUCH_TARGET_SIZE } from '@/tamagui.config';
 
 const POSITION_HALO_SIZE = 36;
 const POSITION_DOT_SIZE = 16;
+
+/** A crowded pin only zooms in, which does not help a screen reader or a keyboard: the list opens the same shrine. */
+const UNFOCUSABLE_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 } as const;
 
 function createSquareStyle({ x, y }: ScreenPoint, size: number): ViewStyle {
   return {
@@ -21,8 +22,6 @@ function createSquareStyle({ x, y }: ScreenPoint, size: number): ViewStyle {
     top: y - size / 2,
     width: size,
     height: size,
-    minWidth: size,
-    minHeight: size,
     alignItems: 'center',
     justifyContent: 'center',
   };
@@ -31,9 +30,7 @@ function createSquareStyle({ x, y }: ScreenPoint, size: number): ViewStyle {
 type Props = ScreenPoint & { pin: MapPin; onPress?: (pinId: string) => void };
 
 export function OutlinePin({ pin, x, y, onPress }: Props): ReactElement {
-  const diameter = PIN_DIAMETERS[pin.size];
-  // The target is as large as it can be without covering the nearest pin.
-  const style = createSquareStyle({ x, y }, clamp(2 * pin.clearance - diameter, diameter, TOUCH_TARGET_SIZE));
+  const style = createSquareStyle({ x, y }, PIN_TARGET_SIZE);
   const image = (
     <View aria-hidden pointerEvents="none">
       <SvgXml xml={drawPin(pin.kind, pin.size, usePalette())} />
@@ -41,7 +38,12 @@ export function OutlinePin({ pin, x, y, onPress }: Props): ReactElement {
   );
   if (!onPress) return <View style={style}>{image}</View>;
   return (
-    <Touchable label={pin.accessibilityLabel} style={style} onPress={() => onPress(pin.id)}>
+    <Touchable
+      label={pin.accessibilityLabel}
+      style={style}
+      onPress={() => onPress(pin.id)}
+      {...(pin.isCrowded && UNFOCUSABLE_PROPS)}
+    >
       {image}
     </Touchable>
   );
