@@ -20,10 +20,13 @@ EXIF_MARKER = 0xE1
 METADATA_MARKERS = {*range(0xE0, 0xF0), 0xFE}
 # Fill bytes, the marker, and a length that includes its own two bytes.
 SEGMENT_HEADER = re.compile(rb"\xff+([^\xff])(..)", re.DOTALL)
+FINAL_MARKER = re.compile(rb"\xff+\xd9")
+# Within a scan, 0xFF precedes only a stuffed zero, a restart marker or another fill byte.
+END_OF_SCAN = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
 
 EXIF_PREFIX = b"Exif\0\0"
 # The JFIF header, the colour profile and Adobe's colour transform say nothing about the owner.
-RENDERING_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0", b"Adobe")
+RENDERING_PREFIX_BY_MARKER = {0xE0: b"JFIF\0", 0xE2: b"ICC_PROFILE\0", 0xEE: b"Adobe"}
 TRANSFORMING_ORIENTATIONS = range(2, 9)
 # Pillow raises SyntaxError for an unrecognised header, and the next two for corrupt EXIF entries.
 DECODING_ERRORS = (
@@ -60,16 +63,22 @@ def remove_metadata(content: bytes) -> bytes:
     offset = len(START_OF_IMAGE)
     while header := SEGMENT_HEADER.match(content, offset):
         marker = ord(header[1])
-        if marker == START_OF_SCAN_MARKER:
-            scans = content[offset : content.index(END_OF_IMAGE, offset)]
-            return bytes(output + scans + END_OF_IMAGE)
         offset = header.start(2) + int.from_bytes(header[2])
-        payload = content[header.end() : offset]
-        if marker not in METADATA_MARKERS or payload.startswith(RENDERING_SEGMENT_PREFIXES):
-            output += encode_segment(marker, payload)
-        elif payload.startswith(EXIF_PREFIX):
-            output += build_orientation_segment(payload)
-    raise ValueError("content has no start-of-scan marker")
+        output += filter_segment(marker, content[header.end() : offset])
+        if marker == START_OF_SCAN_MARKER and (scan_end := END_OF_SCAN.search(content, offset)):
+            output += content[offset : scan_end.start()]
+            offset = scan_end.start()
+        if FINAL_MARKER.match(content, offset):
+            return bytes(output + END_OF_IMAGE)
+    raise ValueError("content has no end-of-image marker")
+
+
+def filter_segment(marker: int, payload: bytes) -> bytes:
+    """Return the encoded part of a segment that rendering needs, which may be empty."""
+    prefix = RENDERING_PREFIX_BY_MARKER.get(marker)
+    if marker not in METADATA_MARKERS or (prefix and payload.startswith(prefix)):
+        return encode_segment(marker, payload)
+    return build_orientation_segment(payload) if payload.startswith(EXIF_PREFIX) else b""
 
 
 def build_orientation_segment(exif_payload: bytes) -> bytes:

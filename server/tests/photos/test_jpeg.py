@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 
 from app.errors import ApiError
-from app.photos.jpeg import encode_segment, sanitize_jpeg
+from app.photos.jpeg import END_OF_IMAGE, encode_segment, sanitize_jpeg
 from tests.support.rows import build_image
 
 PRIVATE_TEXT = b"35.9688N"
@@ -41,6 +41,7 @@ def insert_after_jfif(content, *segments):
         pytest.param(build_noise_image(), id="JFIF and ICC, as Android encodes"),
         pytest.param(build_noise_image(progressive=True), id="progressive"),
         pytest.param(build_image(icc_profile=b"\xff\xd9" * 40_000), id="two ICC segments"),
+        pytest.param(build_image(keep_rgb=True), id="Adobe colour transform"),
         pytest.param(build_image(size=(2560, 8)), id="longest side"),
     ],
 )
@@ -73,6 +74,11 @@ def test_ultra_hdr_layout_loses_only_its_gain_map():
         pytest.param(build_image(exif=build_exif()), id="EXIF"),
         pytest.param(build_image(xmp=PRIVATE_TEXT), id="XMP"),
         pytest.param(build_image(comment=PRIVATE_TEXT), id="comment"),
+        pytest.param(build_image(comment=b"Adobe " + PRIVATE_TEXT), id="comment with Adobe prefix"),
+        pytest.param(
+            build_image()[:-2] + encode_segment(0xFE, PRIVATE_TEXT) + END_OF_IMAGE,
+            id="comment after the scan",
+        ),
         pytest.param(build_image() + PRIVATE_TEXT, id="trailer"),
         pytest.param(
             insert_after_jfif(build_image(), b"\xff\xff", encode_segment(0xFE, PRIVATE_TEXT)),
@@ -88,6 +94,16 @@ def test_ultra_hdr_layout_loses_only_its_gain_map():
 )
 def test_metadata_is_removed(content):
     assert sanitize_jpeg(content) == build_image()
+
+
+def test_metadata_between_progressive_scans_is_removed():
+    content = build_noise_image(progressive=True)
+    last_scan_offset = content.rindex(b"\xff\xda")
+    segment = encode_segment(0xE1, build_exif().tobytes() + build_image())
+
+    upload = content[:last_scan_offset] + segment + content[last_scan_offset:]
+
+    assert sanitize_jpeg(upload) == content
 
 
 def test_uploaded_photo_is_served_without_metadata(device):
