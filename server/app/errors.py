@@ -77,6 +77,6 @@ def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     for code in codes:
         codes_by_status[STATUS_BY_CODE[code]].append(code)
     return {
-        status: {"model": ErrorResponse, "description": ", ".join(status_codes)}
-        for status, status_codes in sorted(codes_by_status.items())
+        status: {"model": ErrorResponse, "description": ", ".join(error_codes)}
+        for status, error_codes in sorted(codes_by_status.items())
     }

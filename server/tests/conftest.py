@@ -6,7 +6,8 @@ from app.database import CONNECT_ERRORS
 from dev import databases
 from dev.application import create_dev_app, create_dev_settings
 from tests.support.device import Device
-from tests.support.servers import run_sql, serve_app
+from tests.support.servers import serve_app
+from tests.support.sql import run_sql
 
 
 @pytest.fixture(scope="session")

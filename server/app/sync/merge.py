@@ -35,13 +35,13 @@ MergeRule = Callable[[Columns, Columns], Mapping[str, ColumnElement[bool]]]
 
 
 def merge_record(stored: Columns, incoming: Columns) -> dict[str, ColumnElement[bool]]:
-    """Each flag comes from its later stamp. Null is earliest, and on a tie true wins."""
+    """Each flag comes from its later timestamp. Null is earliest, and on a tie true wins."""
     conditions = {"updated_at": incoming.updated_at > stored.updated_at}
     for flag in FLAGS:
-        stamp = f"{flag}_updated_at"
-        incoming_rank = tuple_(func.coalesce(incoming[stamp], ""), incoming[flag])
-        stored_rank = tuple_(func.coalesce(stored[stamp], ""), stored[flag])
-        conditions[flag] = conditions[stamp] = incoming_rank > stored_rank
+        timestamp_name = f"{flag}_updated_at"
+        incoming_rank = tuple_(func.coalesce(incoming[timestamp_name], ""), incoming[flag])
+        stored_rank = tuple_(func.coalesce(stored[timestamp_name], ""), stored[flag])
+        conditions[flag] = conditions[timestamp_name] = incoming_rank > stored_rank
     return conditions
 
 

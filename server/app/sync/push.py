@@ -9,16 +9,16 @@ from app.sync.schemas import PushRequest, ShrineRecord
 
 
 def flatten_record(record: ShrineRecord) -> dict[str, object]:
-    stamps = record.flag_updated_at
+    timestamps = record.flag_updated_at
     return {
         "shrine_id": record.shrine_id,
         "visited": record.visited,
         "seal": record.seal,
         "wanted": record.wanted,
         "updated_at": record.updated_at,
-        "visited_updated_at": stamps.visited if stamps else record.updated_at,
-        "seal_updated_at": stamps.seal if stamps else record.updated_at,
-        "wanted_updated_at": stamps.wanted if stamps else record.updated_at,
+        "visited_updated_at": timestamps.visited if timestamps else record.updated_at,
+        "seal_updated_at": timestamps.seal if timestamps else record.updated_at,
+        "wanted_updated_at": timestamps.wanted if timestamps else record.updated_at,
     }
 
 

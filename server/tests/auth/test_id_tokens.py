@@ -32,15 +32,15 @@ class KeyServer:
 
 
 @pytest.fixture
-def keys(monkeypatch):
+def key_server(monkeypatch):
     key_server = KeyServer()
     monkeypatch.setattr(public_keys, "monotonic", lambda: key_server.now)
     return key_server
 
 
 @pytest.fixture
-def sign_in(settings, keys):
-    with serve_app(create_app(settings, httpx.MockTransport(keys.serve_request))) as client:
+def sign_in(settings, key_server):
+    with serve_app(create_app(settings, httpx.MockTransport(key_server.serve_request))) as client:
 
         def post_token(id_token, provider="apple"):
             body = {"provider": provider, "idToken": id_token, "nonce": NONCE}
@@ -66,11 +66,11 @@ def raise_timeout(request):
         ("google", "accounts.google.com", "https://www.googleapis.com/oauth2/v3/certs"),
     ],
 )
-def test_token_is_verified_with_the_platforms_keys(sign_in, keys, provider, issuer, keys_url):
-    response = sign_in(sign_token(keys.issuer, iss=issuer), provider)
+def test_token_is_verified_with_the_platforms_keys(sign_in, key_server, provider, issuer, keys_url):
+    response = sign_in(sign_token(key_server.issuer, iss=issuer), provider)
 
     assert response.status_code == 200
-    assert keys.requested_urls == [keys_url]
+    assert key_server.requested_urls == [keys_url]
 
 
 @pytest.mark.parametrize(
@@ -86,20 +86,20 @@ def test_token_is_verified_with_the_platforms_keys(sign_in, keys, provider, issu
         pytest.param({"sub": None}, id="no subject"),
     ],
 )
-def test_invalid_claim_is_refused(sign_in, keys, overrides):
-    assert get_error(sign_in(sign_token(keys.issuer, **overrides))) == INVALID_ID_TOKEN
+def test_invalid_claim_is_refused(sign_in, key_server, overrides):
+    assert get_error(sign_in(sign_token(key_server.issuer, **overrides))) == INVALID_ID_TOKEN
 
 
-def test_unsigned_token_is_refused(sign_in, keys):
+def test_unsigned_token_is_refused(sign_in, key_server):
     claims = build_claims(Provider.APPLE, "subject", NONCE_CLAIM)
-    id_token = jwt.encode(claims, None, algorithm="none", headers={"kid": keys.issuer.key_id})
+    id_token = jwt.encode(claims, None, algorithm="none", headers={"kid": key_server.issuer.key_id})
 
     assert get_error(sign_in(id_token)) == INVALID_ID_TOKEN
 
 
-def test_token_signed_with_another_key_is_refused(sign_in, keys):
+def test_token_signed_with_another_key_is_refused(sign_in, key_server):
     other_issuer = LocalIssuer()
-    other_issuer.key_id = keys.issuer.key_id
+    other_issuer.key_id = key_server.issuer.key_id
 
     assert get_error(sign_in(sign_token(other_issuer))) == INVALID_ID_TOKEN
 
@@ -109,31 +109,31 @@ def test_malformed_token_is_refused(sign_in, id_token):
     assert get_error(sign_in(id_token)) == INVALID_ID_TOKEN
 
 
-def test_keys_are_cached_for_their_max_age(sign_in, keys):
+def test_keys_are_cached_for_their_max_age(sign_in, key_server):
     fetch_counts = []
-    for keys.now in (0, 599, 601):
-        sign_in(sign_token(keys.issuer))
-        fetch_counts.append(len(keys.requested_urls))
+    for key_server.now in (0, 599, 601):
+        sign_in(sign_token(key_server.issuer))
+        fetch_counts.append(len(key_server.requested_urls))
 
     assert fetch_counts == [1, 1, 2]
 
 
-def test_rotated_key_is_fetched_before_the_cache_expires(sign_in, keys):
-    sign_in(sign_token(keys.issuer))
+def test_rotated_key_is_fetched_before_the_cache_expires(sign_in, key_server):
+    sign_in(sign_token(key_server.issuer))
     new_issuer = LocalIssuer()
-    keys.handle_request = new_issuer.serve_keys
-    keys.now = 60
+    key_server.handle_request = new_issuer.serve_keys
+    key_server.now = 60
 
     assert sign_in(sign_token(new_issuer)).status_code == 200
 
 
-def test_unknown_key_ids_cause_one_fetch_per_interval(sign_in, keys):
+def test_unknown_key_ids_cause_one_fetch_per_interval(sign_in, key_server):
     id_token = sign_token(LocalIssuer())
 
     errors = [get_error(sign_in(id_token)) for _ in range(3)]
 
     assert errors == [INVALID_ID_TOKEN] * 3
-    assert len(keys.requested_urls) == 1
+    assert len(key_server.requested_urls) == 1
 
 
 @pytest.mark.parametrize(
@@ -145,26 +145,28 @@ def test_unknown_key_ids_cause_one_fetch_per_interval(sign_in, keys):
         pytest.param(lambda _: httpx.Response(200, json={"keys": []}), id="no keys"),
     ],
 )
-def test_failed_key_fetch_is_503(sign_in, keys, handle_request):
-    keys.handle_request = handle_request
+def test_failed_key_fetch_is_503(sign_in, key_server, handle_request):
+    key_server.handle_request = handle_request
 
-    assert get_error(sign_in(sign_token(keys.issuer))) == PROVIDER_UNAVAILABLE
-
-
-def test_sign_in_recovers_after_a_failed_key_fetch(sign_in, keys):
-    keys.handle_request = raise_timeout
-    sign_in(sign_token(keys.issuer))
-    keys.handle_request = keys.issuer.serve_keys
-    keys.now = 60
-
-    assert sign_in(sign_token(keys.issuer)).status_code == 200
+    assert get_error(sign_in(sign_token(key_server.issuer))) == PROVIDER_UNAVAILABLE
 
 
-def test_unconfigured_provider_is_refused(settings, keys):
+def test_sign_in_recovers_after_a_failed_key_fetch(sign_in, key_server):
+    key_server.handle_request = raise_timeout
+    sign_in(sign_token(key_server.issuer))
+    key_server.handle_request = key_server.issuer.serve_keys
+    key_server.now = 60
+
+    assert sign_in(sign_token(key_server.issuer)).status_code == 200
+
+
+def test_unconfigured_provider_is_refused(settings, key_server):
     apple_settings = settings.model_copy(update={"google_client_id": None})
-    id_token = sign_token(keys.issuer, Provider.GOOGLE)
+    id_token = sign_token(key_server.issuer, Provider.GOOGLE)
 
-    with serve_app(create_app(apple_settings, httpx.MockTransport(keys.serve_request))) as client:
+    with serve_app(
+        create_app(apple_settings, httpx.MockTransport(key_server.serve_request))
+    ) as client:
         body = {"provider": "google", "idToken": id_token, "nonce": NONCE}
         response = client.post("/sessions", json=body)
 

@@ -5,17 +5,9 @@ import pytest
 
 from tests.support.device import Device, get_error
 from tests.support.rows import build_record, build_visit
+from tests.support.sql import age_sessions
 
 INVALID_SESSION = (401, "invalidSession")
-
-
-def age_sessions(execute_sql, device, day_count):
-    execute_sql(
-        "UPDATE sessions SET last_used_at = last_used_at - make_interval(days => $2)"
-        " WHERE account_id = $1",
-        device.account_id,
-        day_count,
-    )
 
 
 def test_devices_of_one_identity_share_an_account(device, second_device):
@@ -61,16 +53,16 @@ def test_sign_out_revokes_only_this_session(device, second_device):
     assert second_device.send_request("GET", "/sync").status_code == 200
 
 
-def test_session_expires_after_a_year_without_use(device, execute_sql):
-    age_sessions(execute_sql, device, 366)
+def test_session_expires_after_a_year_without_use(device, database_url):
+    age_sessions(database_url, device.account_id, 366)
 
     assert get_error(device.send_request("GET", "/sync")) == INVALID_SESSION
 
 
-def test_use_renews_a_session(device, execute_sql):
-    age_sessions(execute_sql, device, 364)
+def test_use_renews_a_session(device, database_url):
+    age_sessions(database_url, device.account_id, 364)
     device.pull_page()
-    age_sessions(execute_sql, device, 364)
+    age_sessions(database_url, device.account_id, 364)
 
     assert device.send_request("GET", "/sync").status_code == 200
 
@@ -100,11 +92,15 @@ def test_account_deletion_keeps_other_accounts(device, other_account):
     assert other_account.download_photo(photo).status_code == 200
 
 
-def test_sign_in_after_deletion_starts_a_new_backup_of_the_same_account(client, device):
-    deleted_backup_id = device.pull_page()["backupId"]
+def test_sign_in_after_deletion_keeps_the_account_id(client, device):
     device.send_request("DELETE", "/account")
 
-    returning_device = Device(client, device.subject)
+    assert Device(client, device.subject).account_id == device.account_id
 
-    assert returning_device.account_id == device.account_id
-    assert returning_device.pull_page()["backupId"] != deleted_backup_id
+
+def test_sign_in_after_deletion_starts_a_new_backup(client, device):
+    deleted_backup_id = device.pull_page()["backupId"]
+
+    device.send_request("DELETE", "/account")
+
+    assert Device(client, device.subject).pull_page()["backupId"] != deleted_backup_id

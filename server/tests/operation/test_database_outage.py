@@ -9,7 +9,8 @@ from dev import databases
 from dev.application import create_dev_app
 from tests.support.device import get_error, open_websocket, receive_message, wait_for_close_code
 from tests.support.rows import build_record
-from tests.support.servers import lock_account, run_sql, serve_app, wait_until, wait_until_blocked
+from tests.support.servers import serve_app, wait_until
+from tests.support.sql import lock_account, run_sql, wait_until_blocked
 
 DATABASE_UNAVAILABLE = (503, "databaseUnavailable")
 

@@ -2,19 +2,26 @@ import signal
 
 import pytest
 
+from dev.databases import describe_connection_failure
 from tests.support.device import Device
 from tests.support.rows import build_record
 from tests.support.servers import create_client, find_free_port, start_module
 
 
 def test_unreachable_database_gives_one_message():
-    database_url = f"postgresql://user:secret@127.0.0.1:{find_free_port()}/ichinomichi"
+    database_url = f"postgresql://user@127.0.0.1:{find_free_port()}/ichinomichi"
 
     with start_module("dev", DATABASE_URL=database_url) as process:
         [message] = process.communicate(timeout=30)[0].splitlines()
 
     assert process.returncode == 1
     assert "Start PostgreSQL, or set DATABASE_URL" in message
+
+
+def test_connection_failure_message_omits_the_password():
+    message = describe_connection_failure("postgresql://user:secret@host:5432/name", OSError())
+
+    assert "host:5432" in message
     assert "secret" not in message
 
 

@@ -9,14 +9,8 @@ import pytest
 
 from tests.support.device import get_error, wait_for_close_code
 from tests.support.rows import build_image, build_record, build_visit
-from tests.support.servers import (
-    create_client,
-    find_free_port,
-    lock_account,
-    start_module,
-    wait_until,
-    wait_until_blocked,
-)
+from tests.support.servers import create_client, find_free_port, start_module, wait_until
+from tests.support.sql import lock_account, wait_until_blocked
 
 CLIENT_ADDRESS = "192.0.2.77"
 

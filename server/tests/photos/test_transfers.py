@@ -10,7 +10,7 @@ from app.photos import transfers
 from app.photos.transfers import MAX_PHOTO_BYTES
 from tests.support.device import get_error
 from tests.support.rows import LATER, build_image, build_photo
-from tests.support.servers import lock_account, wait_until_blocked
+from tests.support.sql import lock_account, wait_until_blocked
 
 JPEG = build_image()
 
@@ -93,6 +93,13 @@ def test_tombstone_deletes_the_file(device, list_files):
     device.push_rows(photos=[{**photo, "updatedAt": LATER, "deleted": True}])
 
     assert list_files(device) == []
+
+
+def test_download_after_a_tombstone_is_photo_not_found(device):
+    photo = device.add_photo()
+
+    device.push_rows(photos=[{**photo, "updatedAt": LATER, "deleted": True}])
+
     assert get_error(device.download_photo(photo)) == (404, "photoNotFound")
 
 

@@ -94,10 +94,16 @@ def test_visit_limit_counts_tombstones(device, execute_sql):
     execute_sql("UPDATE accounts SET visit_count = 49998 WHERE id = $1", device.account_id)
     device.push_rows(visits=[build_visit(), build_visit(deleted=True)])
 
+    assert get_error(device.try_push_rows(visits=[build_visit()])) == (409, "visitLimitExceeded")
+
+
+def test_visit_limit_rolls_back_the_records_of_the_batch(device, execute_sql):
+    execute_sql("UPDATE accounts SET visit_count = 50000 WHERE id = $1", device.account_id)
+
     response = device.try_push_rows(records=[build_record()], visits=[build_visit()])
 
-    assert get_error(response) == (409, "visitLimitExceeded")
-    assert device.pull_page()["records"] == []
+    assert response.status_code == 409
+    assert device.pull_rows() == []
 
 
 def test_photo_limit_refuses_a_new_live_photo(device):
