@@ -21,7 +21,7 @@ export type FakeTransport = { api: BackupApi; fault: Fault; requests: Endpoint[]
 const UNREACHABLE: ApiOutcome<never> = { failure: { cause: 'unreachable' } };
 
 export function createFakeTransport(serverApi: BackupApi, network: Network): FakeTransport {
-  async function send<Value>(
+  async function sendRequest<Value>(
     endpoint: Endpoint,
     request: () => Promise<ApiOutcome<Value>>,
   ): Promise<ApiOutcome<Value>> {
@@ -43,13 +43,13 @@ export function createFakeTransport(serverApi: BackupApi, network: Network): Fak
     fault: {},
     requests: [],
     api: {
-      createSession: (...args) => send('createSession', () => serverApi.createSession(...args)),
-      deleteSession: (...args) => send('deleteSession', () => serverApi.deleteSession(...args)),
-      deleteAccount: (...args) => send('deleteAccount', () => serverApi.deleteAccount(...args)),
-      pullChanges: (...args) => send('pullChanges', () => serverApi.pullChanges(...args)),
-      pushChanges: (...args) => send('pushChanges', () => serverApi.pushChanges(...args)),
-      uploadPhoto: (...args) => send('uploadPhoto', () => serverApi.uploadPhoto(...args)),
-      downloadPhoto: (...args) => send('downloadPhoto', () => serverApi.downloadPhoto(...args)),
+      createSession: (...args) => sendRequest('createSession', () => serverApi.createSession(...args)),
+      deleteSession: (...args) => sendRequest('deleteSession', () => serverApi.deleteSession(...args)),
+      deleteAccount: (...args) => sendRequest('deleteAccount', () => serverApi.deleteAccount(...args)),
+      pullChanges: (...args) => sendRequest('pullChanges', () => serverApi.pullChanges(...args)),
+      pushChanges: (...args) => sendRequest('pushChanges', () => serverApi.pushChanges(...args)),
+      uploadPhoto: (...args) => sendRequest('uploadPhoto', () => serverApi.uploadPhoto(...args)),
+      downloadPhoto: (...args) => sendRequest('downloadPhoto', () => serverApi.downloadPhoto(...args)),
     },
   };
   return transport;

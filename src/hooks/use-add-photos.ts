@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { describeSaveFailure } from '@/lib/notebook/save-failure';
 import { addPhotos } from '@/lib/photo/photo-edits';
 import { countAddablePhotos } from '@/lib/photo/photo-limits';
 import type { JpegBytes } from '@/services/photo-files';
 import { useServices, useStores } from './use-app-context';
-import { describeSaveFailure, useSaveChanges } from './use-save-changes';
+import { useSaveChanges } from './use-save-changes';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -27,17 +28,17 @@ export function useAddPhotos(shrineId: string, onSaved: () => void): AddPhotosCo
   const saveChanges = useSaveChanges();
   const [state, setState] = useState<AddPhotosState>({ status: 'idle' });
 
-  /** Writes the files before the rows, so that no row is queued without its file. Returns the failure message. */
+  /** Writes the files before the rows, so that no row is queued without its file. Returns the error message. */
   async function savePhotos(photos: JpegBytes[]): Promise<string | undefined> {
     const { saveFile, removeFiles } = photoFileStore.getState();
     const files = photos.map((bytes) => ({ id: createUuid(), bytes }));
     const photoIds = files.map(({ id }) => id);
     const writes = await Promise.allSettled(files.map(({ id, bytes }) => saveFile(id, bytes)));
-    const message = writes.some(({ status }) => status === 'rejected')
+    const errorMessage = writes.some(({ status }) => status === 'rejected')
       ? describeSaveFailure({ cause: 'write' })
       : saveChanges((notebook, nowMs) => addPhotos(notebook, { shrineId, photoIds }, nowMs));
-    if (message !== undefined) removeFiles(photoIds);
-    return message;
+    if (errorMessage !== undefined) removeFiles(photoIds);
+    return errorMessage;
   }
 
   async function pickAndSavePhotos(source: PhotoSource): Promise<AddPhotosState> {
@@ -50,8 +51,8 @@ export function useAddPhotos(shrineId: string, onSaved: () => void): AddPhotosCo
     if (photos === 'denied') return { status: 'cameraDenied' };
     if (photos.length === 0) return { status: 'idle' };
 
-    const message = await savePhotos(photos);
-    if (message !== undefined) return { status: 'failed', message };
+    const errorMessage = await savePhotos(photos);
+    if (errorMessage !== undefined) return { status: 'failed', message: errorMessage };
     onSaved();
     return { status: 'idle' };
   }

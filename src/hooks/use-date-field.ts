@@ -21,7 +21,7 @@ export type DateFieldState = DateInputResult & {
   suggestDate: (date: string) => void;
 };
 
-/** Keeps a typed date and its pickers in step. The text is the value; `initialText` is read on mount only. */
+/** Synchronizes a typed date with its pickers. The text is the value; `initialText` is read on mount only. */
 export function useDateField(initialText: string, onChangeText: (text: string) => void): DateFieldState {
   const today = useToday();
   const [text, setText] = useState(initialText);

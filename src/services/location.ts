@@ -18,7 +18,7 @@ export type LocationService = {
   requestPermission: () => Promise<LocationPermission>;
   /** Whether location services are on for the whole device. */
   isEnabled: () => Promise<boolean>;
-  /** Has no timeout, and rejects when the device gives up on a fix. */
+  /** Has no timeout, and rejects when the device cannot get a fix. */
   getPosition: () => Promise<LatLng>;
   /** Opens the device-wide location switch. Null on iOS, which has no link to it. */
   openDeviceSettings: (() => Promise<unknown>) | null;

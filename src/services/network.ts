@@ -10,9 +10,9 @@ export type Network = {
 export function createNativeNetwork(): Network {
   // An unknown state counts as online, because a failed request is handled anyway.
   const onlineStore = createStore(() => true);
-  const update = (state: NetworkState): void =>
+  const updateOnlineState = (state: NetworkState): void =>
     onlineStore.setState(state.isConnected !== false && state.isInternetReachable !== false);
-  addNetworkStateListener(update);
-  void getNetworkStateAsync().then(update);
+  addNetworkStateListener(updateOnlineState);
+  void getNetworkStateAsync().then(updateOnlineState);
   return { isOnline: onlineStore.getState, subscribe: onlineStore.subscribe };
 }

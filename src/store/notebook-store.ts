@@ -1,14 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyLocalChanges, EMPTY_NOTEBOOK, type Notebook } from '@/lib/notebook/notebook';
-import { findExceededLimit, type LimitedTable } from '@/lib/notebook/notebook-limits';
+import { findExceededLimit } from '@/lib/notebook/notebook-limits';
 import { parseNotebook, serializeNotebook } from '@/lib/notebook/notebook-serialization';
 import type { RowBatch } from '@/lib/notebook/rows';
+import type { SaveFailure } from '@/lib/notebook/save-failure';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 export const NOTEBOOK_KEY = 'notebook';
 const ARCHIVE_KEY_PREFIX = `${NOTEBOOK_KEY}.unreadable.`;
-
-export type SaveFailure = { cause: 'write' } | { cause: 'limit'; table: LimitedTable };
 
 /** Each action is one write. It returns a failure, in which case nothing has changed, or undefined. */
 export type NotebookState = {

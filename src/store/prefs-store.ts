@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DATA_VERSION } from '@/lib/catalog/catalog';
+import type { SaveFailure } from '@/lib/notebook/save-failure';
 import type { KeyValueStorage } from '@/services/key-value-storage';
-import type { SaveFailure } from './notebook-store';
 
 const ANALYTICS_ENABLED_KEY = 'prefs.analyticsEnabled';
 

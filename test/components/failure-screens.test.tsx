@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { describeSaveFailure } from '@/hooks/use-save-changes';
+import { describeSaveFailure } from '@/lib/notebook/save-failure';
 import { NOTEBOOK_KEY } from '@/store/notebook-store';
 import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
@@ -14,7 +14,7 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
-test('the not-found screen leads to 探す', async () => {
+test('the not-found screen links to 探す', async () => {
   const { press } = await renderApp('/missing');
 
   await press('button', '一の宮を探す');
@@ -51,7 +51,7 @@ describe('unreadable stored data', () => {
     expect(services.files.sharedFiles.map((file) => file.text)).toEqual(['{"version":']);
   });
 
-  test('gives way to a new notebook after confirmation', async () => {
+  test('is replaced by a new notebook after confirmation', async () => {
     const { press, answerDialog } = await renderUnreadable();
 
     await press('button', '新しい記録帳で始める');

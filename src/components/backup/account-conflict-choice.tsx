@@ -15,7 +15,7 @@ function showFailure(failure: SyncFailure | undefined): void {
   if (failure) showToast(describeSyncFailure(failure));
 }
 
-/** The three ways on after signing in to another account than the notebook's. */
+/** Offers to merge, erase or sign out when the signed-in account differs from the notebook's. */
 export function AccountConflictChoice(): ReactElement {
   const { mergeNotebook, signOut } = useSyncState(({ mergeNotebook, signOut }) => ({ mergeNotebook, signOut }));
   const eraseNotebook = useEraseNotebook();

@@ -1,16 +1,19 @@
-import { describeSaveFailure } from '@/hooks/use-save-changes';
 import { findShrine } from '@/lib/catalog/catalog';
+import { BACKUP_LIMITS, type LimitedTable } from '@/lib/notebook/notebook-limits';
+import { describeSaveFailure } from '@/lib/notebook/save-failure';
+import { MAX_PHOTO_MB } from '@/lib/photo/photo-limits';
 import type { ErrorCode } from '@/services/backup/api-outcome';
 import type { SignInFailure } from '@/store/sync/account-actions';
 import type { SyncFailure } from '@/store/sync/sync-failure';
 
 const RETRY_LATER = '時間をおいてお試しください。';
 
+const formatLimit = (table: LimitedTable): string => BACKUP_LIMITS[table].toLocaleString('ja-JP');
+
 const MESSAGES_BY_CODE: Partial<Record<ErrorCode, string>> = {
-  recordLimitExceeded: 'バックアップできる神社の記録は1,000件までです。超えた分はこの端末に残ります。',
-  visitLimitExceeded:
-    'バックアップできる参拝日は、削除したものを含めて50,000件までです。超えた分はこの端末に残ります。',
-  photoLimitExceeded: 'バックアップできる写真は1,000枚までです。不要な写真を削除してください。',
+  recordLimitExceeded: `バックアップできる神社の記録は${formatLimit('records')}件までです。超えた分はこの端末に残ります。`,
+  visitLimitExceeded: `バックアップできる参拝日は、削除したものを含めて${formatLimit('visits')}件までです。超えた分はこの端末に残ります。`,
+  photoLimitExceeded: `バックアップできる写真は${formatLimit('photos')}枚までです。不要な写真を削除してください。`,
   storageFull: `サーバーの容量が足りず、写真を保存できません。\n${RETRY_LATER}`,
   rateLimited: `アクセスが集中しています。\n${RETRY_LATER}`,
   invalidIdToken: 'アカウントを確認できませんでした。もう一度お試しください。',
@@ -37,7 +40,7 @@ export function describeSyncFailure(failure: SyncFailure): string {
     case 'write':
       return describeSaveFailure(failure);
     case 'invalidPhoto':
-      return `${findShrine(failure.shrineId)?.nameJa ?? '御朱印'}の写真を送れません。送れるのは5MBまでのJPEGです。削除して追加し直してください。`;
+      return `${findShrine(failure.shrineId)?.nameJa ?? '御朱印'}の写真を送れません。送れるのは${MAX_PHOTO_MB}MBまでのJPEGです。削除して追加し直してください。`;
   }
 }
 

@@ -15,7 +15,7 @@ import { useStatusAppearance } from './use-status-appearance';
 
 type Props = { onPress?: () => void; children?: ReactNode };
 
-/** The sync status, with the controls that the status `noAccount` needs. `children` end the card. */
+/** The sync status, with the controls that the status `noAccount` needs. `children` are rendered last. */
 export function SyncStatusCard({ onPress, children }: Props): ReactElement {
   const { backup } = useServices();
   const isSignedOut = useSyncState((state) => state.status === 'noAccount' && !state.hasAccountConflict);

@@ -32,7 +32,7 @@ export function BulkEntryScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [searchField, setSearchField] = useState({ key: 0, autoFocus: false });
   const [scope, setScope] = useState<Scope>({ name: 'all' });
-  const [failureMessage, setFailureMessage] = useState<string>();
+  const [lastErrorMessage, setLastErrorMessage] = useState<string>();
   const checkedIds = getCheckedRows(draft).map((row) => row.shrineId);
   const checkedCount = checkedIds.length;
   const { isClosing, closeScreen } = useDiscardGuard(
@@ -63,14 +63,14 @@ export function BulkEntryScreen(): ReactElement {
       setScope({ name: 'refused', shrineIds: refusedShrineIds });
       return;
     }
-    const message = saveChanges((notebook, nowMs) => buildBulkChanges(notebook, entries, { nowMs, createUuid }));
-    setFailureMessage(message);
-    if (message !== undefined) return;
+    const errorMessage = saveChanges((notebook, nowMs) => buildBulkChanges(notebook, entries, { nowMs, createUuid }));
+    setLastErrorMessage(errorMessage);
+    if (errorMessage !== undefined) return;
     closeScreen();
     showToast(`${entries.length}社を保存しました`);
   }
 
-  const bannerTitle = refusedCount > 0 ? `${refusedCount}社の日付を直してください。` : failureMessage;
+  const bannerTitle = refusedCount > 0 ? `${refusedCount}社の日付を直してください。` : lastErrorMessage;
   const footer = (
     <>
       {bannerTitle !== undefined && <StatusBanner title={bannerTitle} />}

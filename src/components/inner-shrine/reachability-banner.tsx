@@ -6,7 +6,7 @@ import { TONE_COLORS } from '@/components/ui/tone';
 import type { InnerShrine } from '@/lib/catalog/catalog-types';
 import { getReachabilityAppearance, UNKNOWN_TIME_LABEL } from './reachability';
 
-/** The time stands beside the status, and moves below it when the two do not fit one line. */
+/** The time is rendered beside the status, and moves below it when the two do not fit one line. */
 export function ReachabilityBanner({ innerShrine }: { innerShrine: InnerShrine }): ReactElement {
   const { label, tone, icon } = getReachabilityAppearance(innerShrine);
   const { fill, text } = TONE_COLORS[tone];

@@ -16,7 +16,7 @@ export const REACHABILITY_APPEARANCES: Record<Reachability, Appearance> = {
   unknown: { label: '参拝の可否は未確認', tone: 'neutral', icon: CircleQuestionMark },
 };
 
-/** Tells a climb from a walk, which share the reachability `walkable`. */
+/** Distinguishes a climb from a walk, which share the reachability `walkable`. */
 export function getReachabilityAppearance({ reachability, isMountainRoute }: InnerShrine): Appearance {
   const appearance = REACHABILITY_APPEARANCES[reachability];
   return reachability === 'walkable' && isMountainRoute

@@ -36,9 +36,9 @@ export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDel
       confirmLabel: '削除',
     });
     if (!isConfirmed) return;
-    const failureMessage = saveChanges((notebook, nowMs) => deletePhoto(notebook, photoId, nowMs));
-    showToast(failureMessage ?? '写真を削除しました');
-    if (failureMessage === undefined) onDeleted();
+    const errorMessage = saveChanges((notebook, nowMs) => deletePhoto(notebook, photoId, nowMs));
+    showToast(errorMessage ?? '写真を削除しました');
+    if (errorMessage === undefined) onDeleted();
   }
 
   return (

@@ -30,7 +30,9 @@ export function ImportScreen(): ReactElement {
             disabled={isReading}
             onPress={() => confirmImport(state)}
           />
-          {state.saveError !== undefined && <StatusBanner title="記録は変わっていません" message={state.saveError} />}
+          {state.errorMessage !== undefined && (
+            <StatusBanner title="記録は変わっていません" message={state.errorMessage} />
+          )}
           <TextButton variant="secondary" label="別のファイルを選ぶ" {...pickerProps} />
         </YStack>
         {state.summary.shrines.length > 0 && <AddedShrineList shrines={state.summary.shrines} />}

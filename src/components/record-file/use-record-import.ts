@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useServices, useStores } from '@/hooks/use-app-context';
-import { describeSaveFailure, useSaveChanges } from '@/hooks/use-save-changes';
+import { useSaveChanges } from '@/hooks/use-save-changes';
 import { putRows, type Notebook } from '@/lib/notebook/notebook';
 import { findExceededLimit } from '@/lib/notebook/notebook-limits';
+import { describeSaveFailure } from '@/lib/notebook/save-failure';
 import type { ExportedRows } from '@/lib/record-file/export-file';
 import { readImportFile } from '@/lib/record-file/import-file';
 import { buildImportChanges } from '@/lib/record-file/import-merge';
@@ -15,7 +16,7 @@ export type PreviewState = {
   fileName: string;
   rows: ExportedRows;
   summary: ImportSummary;
-  saveError?: string;
+  errorMessage?: string;
 };
 
 export type ImportState =
@@ -69,11 +70,11 @@ export function useRecordImport(): RecordImport {
     // A sync may have changed the notebook since the preview, so the changes are built again.
     const { notebook } = notebookStore.getState();
     const changes = buildImportChanges(notebook, preview.rows);
-    const saveError = saveChanges(() => changes);
+    const errorMessage = saveChanges(() => changes);
     setState(
-      saveError === undefined
+      errorMessage === undefined
         ? { step: 'imported', fileName: preview.fileName, summary: summarizeImport(notebook, changes) }
-        : { ...preview, saveError },
+        : { ...preview, errorMessage },
     );
   }
 

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { showToast } from '@/components/ui/toast';
 import { useStores } from '@/hooks/use-app-context';
-import { describeSaveFailure } from '@/hooks/use-save-changes';
+import { describeSaveFailure } from '@/lib/notebook/save-failure';
 
 export function AnalyticsRow(): ReactElement {
   const { analyticsEnabled, setAnalyticsEnabled } = useStore(useStores().prefsStore);

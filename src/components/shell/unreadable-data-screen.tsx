@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
 import { useServices, useStores } from '@/hooks/use-app-context';
-import { describeSaveFailure } from '@/hooks/use-save-changes';
+import { describeSaveFailure } from '@/lib/notebook/save-failure';
 import { FailureLayout } from './failure-layout';
 
 export function UnreadableDataScreen({ unreadableText }: { unreadableText: string }): ReactElement {

@@ -13,7 +13,7 @@ type Props = {
   icon?: LucideIcon;
   /** Drawn instead of `icon`. A short screen leaves it out, so that the buttons stay in view. */
   illustration?: ReactNode;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 };
 

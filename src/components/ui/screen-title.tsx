@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { CappedText } from './capped-text';
 import { CONTENT_COLUMN_STYLE } from './screen-layout';
 
-/** The title row of a tab. `children` stand at its right. */
+/** The title row of a tab. `children` are rendered at its right. */
 export function ScreenTitle({ title, children }: { title: string; children?: ReactNode }): ReactElement {
   return (
     <XStack

@@ -4,7 +4,7 @@ import { BodyText } from './text';
 
 type SectionProps = { title: string; action?: ReactNode; children: ReactNode };
 
-/** A small label above one or more cards. The label keeps its position when a taller `action` stands beside it. */
+/** A small label above one or more cards. The label keeps its position when a taller `action` is beside it. */
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <YStack gap={action ? 0 : 8} mt={action ? -12 : 0}>

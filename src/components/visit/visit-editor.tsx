@@ -29,9 +29,9 @@ import { VisitEditorHeader } from './visit-editor-header';
 import { VisitNoteField } from './visit-note-field';
 
 function restoreVisit(visit: Visit, saveChanges: ReturnType<typeof useSaveChanges>): void {
-  const message = saveChanges((notebook, nowMs) => ({ visits: [buildVisit(notebook, visit, nowMs)] }));
-  if (message !== undefined)
-    showToast(message, { label: 'もう一度試す', onPress: () => restoreVisit(visit, saveChanges) });
+  const errorMessage = saveChanges((notebook, nowMs) => ({ visits: [buildVisit(notebook, visit, nowMs)] }));
+  if (errorMessage !== undefined)
+    showToast(errorMessage, { label: 'もう一度試す', onPress: () => restoreVisit(visit, saveChanges) });
 }
 
 type Props = { shrine: Shrine; visit?: Visit; startsUndated: boolean };
@@ -43,7 +43,7 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
   const today = useToday();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
-  const [failureMessage, setFailureMessage] = useState<string>();
+  const [lastErrorMessage, setLastErrorMessage] = useState<string>();
   const otherVisits = useNotebook(({ visits }) =>
     getShrineVisits(visits, shrine.id).filter(({ id }) => id !== visit?.id),
   );
@@ -57,10 +57,10 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
 
   /** Reports whether the write succeeded. A failed write keeps the editor open. */
   function saveAndClose(buildChanges: Parameters<typeof saveChanges>[0]): boolean {
-    const message = saveChanges(buildChanges);
-    setFailureMessage(message);
-    if (message === undefined) closeScreen();
-    return message === undefined;
+    const errorMessage = saveChanges(buildChanges);
+    setLastErrorMessage(errorMessage);
+    if (errorMessage === undefined) closeScreen();
+    return errorMessage === undefined;
   }
 
   function saveForm({ dateText, note }: VisitFormValues): void {
@@ -83,7 +83,7 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
     <FormLayout
       footer={
         <>
-          {failureMessage !== undefined && <StatusBanner title={failureMessage} />}
+          {lastErrorMessage !== undefined && <StatusBanner title={lastErrorMessage} />}
           <TextButton label="保存" disabled={isClosing} onPress={() => void handleSubmit(saveForm, scrollToError)()} />
         </>
       }

@@ -15,7 +15,7 @@ import type { Visit } from '@/lib/notebook/rows';
 import { getShrineVisits } from '@/lib/notebook/shrine-visits';
 import { openVisitEditor } from './open-visit-editor';
 
-/** Keeps the guide within reach for someone who visits the same shrine every month. */
+/** Limits the height of the list, so that many visits do not push the sections below it off the screen. */
 const COLLAPSED_VISIT_COUNT = 5;
 
 export function VisitList({ shrineId }: { shrineId: string }): ReactElement {

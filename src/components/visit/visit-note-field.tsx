@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Card } from '@/components/ui/card';
+import { FieldError } from '@/components/ui/field-error';
 import { Section } from '@/components/ui/section';
 import { BodyText } from '@/components/ui/text';
-import { FieldError, TextField } from '@/components/ui/text-field';
+import { TextField } from '@/components/ui/text-field';
 import { countNoteLength, NOTE_LENGTH_LIMIT } from '@/lib/notebook/note';
 import type { VisitFormValues } from '@/lib/notebook/visit-form';
 

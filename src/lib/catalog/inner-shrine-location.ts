@@ -7,7 +7,7 @@ function isClosedSite({ reachability }: InnerShrine): boolean {
   return reachability === 'noEntry' || reachability === 'hallOnlyBeyondForbidden';
 }
 
-/** A closed site leads to its distant-worship point. An approximate position is named as the parent shrine. */
+/** The target of a closed site is its distant-worship point. An approximate position is named as the parent shrine. */
 export function getMapTarget(innerShrine: InnerShrine, parent: Shrine): MapTarget {
   const worshipPoint = isClosedSite(innerShrine) ? innerShrine.distantWorship : undefined;
   const position = worshipPoint ?? innerShrine;

@@ -9,9 +9,9 @@ export type NearbyShrine = { shrine: Shrine; distanceKm: number };
 
 /** Returns the great-circle distance, by the haversine formula. */
 export function measureDistanceKm(from: LatLng, to: LatLng): number {
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const computeHaversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const parallelFactor = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const centralHaversine = haversine(to.lat - from.lat) + parallelFactor * haversine(to.lng - from.lng);
+  const centralHaversine = computeHaversine(to.lat - from.lat) + parallelFactor * computeHaversine(to.lng - from.lng);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(centralHaversine));
 }
 

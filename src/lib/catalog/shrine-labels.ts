@@ -28,14 +28,17 @@ export function splitNameIntoLines(name: string): string[] {
 
 const CAPTION_LINE_LENGTH = 6;
 
-/** Shortens the name to lines that fit under a seal: a long line drops 神社, and a longer one yields to an alias. */
+/**
+ * Shortens the name to lines of `CAPTION_LINE_LENGTH` by removing a trailing 神社.
+ * If a line is still too long, a short alias replaces the name.
+ */
 export function formatCaptionName(shrine: Shrine): string {
   const lines = shrine.nameJa
     .split(/[ ・]/)
     .map((line) => (line.length > CAPTION_LINE_LENGTH ? line.replace(/神社$/, '') : line));
-  const fits = (line: string): boolean => line.length <= CAPTION_LINE_LENGTH;
-  if (lines.every(fits)) return lines.join('\n');
-  return shrine.aliases.map((alias) => alias.name).find(fits) ?? shrine.nameJa;
+  const fitsCaptionLine = (line: string): boolean => line.length <= CAPTION_LINE_LENGTH;
+  if (lines.every(fitsCaptionLine)) return lines.join('\n');
+  return shrine.aliases.map((alias) => alias.name).find(fitsCaptionLine) ?? shrine.nameJa;
 }
 
 const READING_LINE_LENGTH = 17;

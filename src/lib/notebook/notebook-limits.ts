@@ -1,7 +1,14 @@
 import { getLiveRows, type Notebook } from './notebook';
 
-/** Half of the server's limits per account, so the app never queues a row that the server would refuse. */
-export const NOTEBOOK_LIMITS = { records: 500, visits: 25_000, photos: 500 } as const;
+/** The server's limits per account. */
+export const BACKUP_LIMITS = { records: 1000, visits: 50_000, photos: 1000 } as const;
+
+/** Half of `BACKUP_LIMITS`, so the app never queues a row that the server would refuse. */
+export const NOTEBOOK_LIMITS = {
+  records: BACKUP_LIMITS.records / 2,
+  visits: BACKUP_LIMITS.visits / 2,
+  photos: BACKUP_LIMITS.photos / 2,
+} as const;
 
 export type LimitedTable = keyof typeof NOTEBOOK_LIMITS;
 

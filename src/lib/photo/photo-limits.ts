@@ -3,7 +3,8 @@ import { NOTEBOOK_LIMITS } from '@/lib/notebook/notebook-limits';
 
 export const MAX_PHOTO_SIDE_PX = 2048;
 /** The server's upload limit. */
-export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_PHOTO_MB = 5;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MB * 1024 * 1024;
 /** Limits additions only: a shrine can have more after two devices have synced. */
 export const MAX_PHOTOS_PER_SHRINE = 4;
 

@@ -9,7 +9,7 @@ import { hasStatus, type SyncFailure } from './sync-failure';
 export type PhotoDownloader = {
   /** Downloads the file of each live photo that has none on this device. */
   run: SyncRun;
-  /** The server sends a row again when its file arrives, so these files are worth another request. */
+  /** The server sends a row again when its file arrives, so these files are requested again. */
   markAsPulled: (photos: readonly SealPhoto[]) => void;
 };
 

@@ -110,7 +110,7 @@ export function createSyncStore({ services, notebookStore, photoFileStore }: Dep
     taskState = { isRunning: false };
   }
 
-  function refresh(): void {
+  function updateEngineAndSummary(): void {
     startEngineIfAllowed();
     publishSummary();
   }
@@ -118,7 +118,7 @@ export function createSyncStore({ services, notebookStore, photoFileStore }: Dep
   function setSession(nextSession: Session | undefined): void {
     stopEngine();
     session = nextSession;
-    refresh();
+    updateEngineAndSummary();
   }
 
   async function signOutIfRevoked(): Promise<void> {
@@ -131,13 +131,13 @@ export function createSyncStore({ services, notebookStore, photoFileStore }: Dep
   function start(): () => void {
     const checkRevocation = (): void => void signOutIfRevoked();
     const unsubscribers = [
-      notebookStore.subscribe(refresh),
-      network.subscribe(refresh),
+      notebookStore.subscribe(updateEngineAndSummary),
+      network.subscribe(updateEngineAndSummary),
       lifecycle.subscribe(checkRevocation),
       backup?.identity.subscribe(checkRevocation),
     ];
     isStarted = true;
-    refresh();
+    updateEngineAndSummary();
     checkRevocation();
     return () => {
       isStarted = false;
