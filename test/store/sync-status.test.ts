@@ -25,6 +25,16 @@ test('a sync records its time', async () => {
   expect(device.getSyncState()).toMatchObject({ status: 'idle', lastSyncAt: '2027-01-11T00:01:00.000Z' });
 });
 
+test('a first sync whose push fails records no time', async () => {
+  const device = createDevice();
+  device.setFlags({ visited: true });
+  device.transport.fault = { endpoint: 'pushChanges', refuse: { status: 503 } };
+
+  await device.signIn();
+
+  expect(device.getSyncState()).toMatchObject({ status: 'error', pendingChanges: 1, lastSyncAt: undefined });
+});
+
 test('the queue and the time of the last sync survive a restart', async () => {
   const device = await createSignedInDevice();
   device.network.setOnline(false);

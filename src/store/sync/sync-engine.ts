@@ -18,7 +18,7 @@ type Options = Pick<Services, 'network' | 'lifecycle'> & {
   photoFileStore: PhotoFileStore;
   session: Session;
   onStateChange: (state: TaskState) => void;
-  /** Called when the server has accepted the pushed rows, and this device has all of the server's. */
+  /** Called when no row is queued, and this device has all of the server's. */
   onRowsSynced: () => void;
   onInvalidSession: () => void;
 };
@@ -68,7 +68,8 @@ export function createSyncEngine(options: Options): SyncEngine {
     await syncRows(context, { onFailure: reportFailure, onPageSaved: (page) => downloader.markAsPulled(page.photos) });
     if (isStopped) return;
     const { failure } = rowTask.getState();
-    if (!failure) options.onRowsSynced();
+    // A run that learns a new `backupId` queues every row and leaves the push to the next run.
+    if (!failure && !hasQueuedRows(context.getNotebook().queue)) options.onRowsSynced();
     if (failure?.cause === 'unreachable') return;
     photoTasks.forEach((task) => (shouldRetryPhotos ? task.requestRun() : task.requestRunUnlessFailed()));
     shouldRetryPhotos = false;
