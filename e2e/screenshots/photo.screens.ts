@@ -3,6 +3,7 @@ import { captureScreen } from './capture-screen';
 
 const SHRINE_URL = '/shrines/hitachi-kashima';
 const VIEWER_URL = '/photos?photoId=00000000-0000-4000-8000-000000000000';
+const MISSING_PHOTO_URL = `${VIEWER_URL}&photos=1&missingPhotos=1`;
 
 async function scrollToPhotos(page: Page) {
   await page.getByRole('heading', { name: '御朱印の写真' }).evaluate((heading) => {
@@ -45,5 +46,7 @@ captureScreen(
 captureScreen('photo-viewer-delete', `${VIEWER_URL}&scenario=empty&photos=2`, (page) =>
   pressButton(page, '写真を削除'),
 );
-captureScreen('photo-viewer-placeholder', `${VIEWER_URL}&scenario=empty&photos=1&missingPhotos=1`);
+captureScreen('photo-viewer-placeholder', `${MISSING_PHOTO_URL}&scenario=in-progress`);
+captureScreen('photo-viewer-signed-out', `${MISSING_PHOTO_URL}&scenario=in-progress&backup=expired`);
+captureScreen('photo-viewer-no-backup', `${MISSING_PHOTO_URL}&scenario=empty`);
 captureScreen('photo-viewer-not-found', `${VIEWER_URL}&scenario=empty`);

@@ -169,6 +169,12 @@ describe('the choice after signing in to a different account', () => {
     expect(services.backup.server.accounts.get('pilgrim')?.records.size).toBe(1);
   });
 
+  test('says what erasing does', async () => {
+    await renderConflict();
+
+    expect(screen.getByRole('button', { name: /この端末の記録は消えます.*バックアップから復元/s })).toBeOnTheScreen();
+  });
+
   test('erases the records', async () => {
     const { press, answerDialog, getStoredNotebook } = await renderConflict();
 

@@ -6,14 +6,18 @@ import { renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
 const PHOTO_ID = createSampleUuid(0);
+const BACKUP_LINK = { accountId: 'pilgrim', backupId: 'backup' };
 
 /** Opens the first photo of `shrineIds`. By default that is 鹿島神宮, which is second in book order. */
 async function renderViewer({
   shrineIds = ['hitachi-kashima', 'ryukyu-naminoue', 'ezo-hokkaido'],
   hasFiles = true,
+  backup = {},
+  isSignedIn = false,
 } = {}) {
   const notebook = createPhotoNotebook(shrineIds);
-  const services = createTestServices(notebook);
+  const services = createTestServices({ ...notebook, backup });
+  if (isSignedIn) services.backup.seedSession();
   if (hasFiles) for (const photoId of notebook.photos.keys()) services.photoFiles.files.set(photoId, createJpegBytes());
   const app = await renderApp(`/photos?photoId=${PHOTO_ID}`, { services });
   await screen.findByRole('button', { name: '閉じる' });
@@ -79,9 +83,19 @@ describe('sharing', () => {
   test('is disabled while the placeholder is shown', async () => {
     await renderViewer({ hasFiles: false });
 
-    expect(screen.getByText('写真はまだ届いていません')).toBeOnTheScreen();
+    expect(screen.getByText('この端末に写真がありません')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '写真を共有' })).toBeDisabled();
   });
+});
+
+test.each([
+  { state: 'signed in', options: { isSignedIn: true }, expected: /バックアップから届きしだい/ },
+  { state: 'signed out', options: { backup: BACKUP_LINK }, expected: /サインインすると届きます/ },
+  { state: 'without a backup', options: {}, expected: /バックアップがないため/ },
+])('a photo without a file reads $expected when $state', async ({ options, expected }) => {
+  await renderViewer({ hasFiles: false, ...options });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 describe('deleting', () => {
@@ -97,6 +111,17 @@ describe('deleting', () => {
 
     expect(app.getStoredNotebook().photos.get(PHOTO_ID)?.deleted).toBe(true);
     expect(app.services.photoFiles.listIds()).not.toContain(PHOTO_ID);
+  });
+
+  test.each([
+    { backup: BACKUP_LINK, expected: /^バックアップからも削除されます/ },
+    { backup: {}, expected: /^この操作は取り消せません/ },
+  ])('confirms with $expected for the backup link $backup', async ({ backup, expected }) => {
+    const { press } = await renderViewer({ backup });
+
+    await press('button', '写真を削除');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
   test('moves to the next photo', async () => {

@@ -34,7 +34,7 @@ export function AccountConflictChoice(): ReactElement {
         <GroupedRow
           icon={Eraser}
           title="端末の記録を消して始める"
-          description="今のアカウントの記録にします"
+          description={'この端末の記録は消えます。\n今のアカウントのバックアップから復元します。'}
           onPress={() => void eraseNotebook()}
         />
         <GroupedRow

@@ -8,6 +8,7 @@ import { StatusBanner } from '@/components/ui/status-banner';
 import { useServices } from '@/hooks/use-app-context';
 import { useNotebook } from '@/hooks/use-notebook';
 import { useSyncState } from '@/hooks/use-sync-state';
+import { hasBackup } from '@/lib/notebook/notebook';
 import type { Provider } from '@/services/backup/identity';
 import { SignedInRows, SignedOutRows } from './account-rows';
 import { BackupFacts } from './backup-facts';
@@ -23,8 +24,8 @@ export function BackupScreen(): ReactElement {
   const provider = useServices().backup?.identity.provider;
   const { status, hasAccountConflict, syncNow } = useSyncState((state) => state);
   const [wasBackupDeleted, setWasBackupDeleted] = useState(false);
-  const hasBackup = useNotebook((notebook) => notebook.backup.backupId !== undefined);
-  const showsDeletionResult = wasBackupDeleted && !hasBackup;
+  const isBackedUp = useNotebook(hasBackup);
+  const showsDeletionResult = wasBackupDeleted && !isBackedUp;
   const isSignedIn = status !== 'noAccount';
 
   // The key scrolls the screen back to its top, where the result of a deletion appears.

@@ -1,9 +1,10 @@
 import { showToast } from '@/components/ui/toast';
 import { useServices, useStores } from '@/hooks/use-app-context';
+import { hasBackup, type Notebook } from '@/lib/notebook/notebook';
 import { describeSyncFailure } from './failure-messages';
 
-function describeLoss(hasBackup: boolean, pendingChanges: number): string {
-  if (!hasBackup)
+function describeLoss(notebook: Notebook, pendingChanges: number): string {
+  if (!hasBackup(notebook))
     return 'バックアップがないため、記録と写真はすべて失われます。記録を残すには、先に書き出してください。';
   const warning =
     pendingChanges > 0 ? `未送信の変更${pendingChanges}件は元に戻せません。` : 'バックアップにない記録は戻せません。';
@@ -17,10 +18,9 @@ export function useEraseNotebook(): () => Promise<void> {
 
   return async () => {
     const { pendingChanges, eraseNotebook } = syncStore.getState();
-    const hasBackup = notebookStore.getState().notebook.backup.backupId !== undefined;
     const isConfirmed = await dialogs.confirm({
       title: 'この端末の記録を消しますか？',
-      message: describeLoss(hasBackup, pendingChanges),
+      message: describeLoss(notebookStore.getState().notebook, pendingChanges),
       confirmLabel: '消す',
     });
     if (!isConfirmed) return;

@@ -11,6 +11,7 @@ import { useServices } from '@/hooks/use-app-context';
 import { useNotebook } from '@/hooks/use-notebook';
 import { useSyncState } from '@/hooks/use-sync-state';
 import { useToday } from '@/hooks/use-today';
+import { hasBackup } from '@/lib/notebook/notebook';
 import { formatSyncTime } from '@/lib/sync/sync-time';
 import { describeSyncFailure } from './failure-messages';
 
@@ -61,12 +62,12 @@ const APPEARANCES = {
 export function useStatusAppearance(): StatusAppearance {
   const { backup } = useServices();
   const { status, pendingChanges, lastSyncAt, failure, hasAccountConflict } = useSyncState((state) => state);
-  const hasBackup = useNotebook((notebook) => notebook.backup.backupId !== undefined);
+  const isBackedUp = useNotebook(hasBackup);
   const today = useToday();
 
   if (!backup) return APPEARANCES.unavailable;
   if (hasAccountConflict) return APPEARANCES.accountConflict;
-  if (status === 'noAccount' && !hasBackup) return APPEARANCES.noAccount;
+  if (status === 'noAccount' && !isBackedUp) return APPEARANCES.noAccount;
 
   const lastSyncLine = lastSyncAt ? `最終同期 ${formatSyncTime(lastSyncAt, today)}` : 'まだ同期していません';
   const lines = pendingChanges > 0 ? [lastSyncLine, `未送信の変更 ${pendingChanges}件`] : [lastSyncLine];

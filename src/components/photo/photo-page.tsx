@@ -1,12 +1,12 @@
 import { YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import type { BookPhoto } from '@/lib/photo/photo-order';
+import { useMissingPhotoNotice } from './use-missing-photo-notice';
 import { ViewerMessage } from './viewer-message';
 
 type Props = { photo: BookPhoto; isCurrent: boolean };
@@ -21,11 +21,7 @@ export function PhotoPage({ photo, isCurrent }: Props): ReactElement {
   return (
     <YStack aria-hidden={!isCurrent} {...fitContainer(aspectRatio, windowSize)}>
       {uri === undefined ? (
-        <ViewerMessage
-          icon={CloudDownload}
-          title="写真はまだ届いていません"
-          message={'バックアップから届きしだい、\nここに表示されます。'}
-        />
+        <MissingPhotoMessage />
       ) : hasLoadError ? (
         <ViewerMessage icon={ImageOff} title="写真を表示できません" message="いったん閉じて、開き直してください。" />
       ) : (
@@ -43,4 +39,8 @@ export function PhotoPage({ photo, isCurrent }: Props): ReactElement {
       )}
     </YStack>
   );
+}
+
+function MissingPhotoMessage(): ReactElement {
+  return <ViewerMessage {...useMissingPhotoNotice()} />;
 }

@@ -1,14 +1,14 @@
 import { YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
+import { useMissingPhotoNotice } from './use-missing-photo-notice';
 
 type Props = { photoId: string; size: number | '100%' };
 
-/** A square crop, or a placeholder until the file arrives. The control around it carries the accessibility label. */
+/** A square crop, or a placeholder while the file is missing. The control around it carries the accessibility label. */
 export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
   const uri = usePhotoUri(photoId);
   return (
@@ -24,7 +24,7 @@ export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
       bg="$divider"
     >
       {uri === undefined ? (
-        <Icon icon={CloudDownload} color="textSecondary" size={24} strokeWidth={1.75} />
+        <MissingPhotoIcon />
       ) : (
         // The default disk cache would keep a copy of a deleted photo.
         <Image
@@ -37,4 +37,8 @@ export function PhotoThumbnail({ photoId, size }: Props): ReactElement {
       )}
     </YStack>
   );
+}
+
+function MissingPhotoIcon(): ReactElement {
+  return <Icon icon={useMissingPhotoNotice().icon} color="textSecondary" size={24} strokeWidth={1.75} />;
 }

@@ -7,8 +7,10 @@ import type { ReactElement } from 'react';
 import { BodyText } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
+import { useNotebook } from '@/hooks/use-notebook';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { useSaveChanges } from '@/hooks/use-save-changes';
+import { hasBackup } from '@/lib/notebook/notebook';
 import { deletePhoto } from '@/lib/photo/photo-edits';
 import { ViewerBar, ViewerButton } from './viewer-bar';
 
@@ -23,6 +25,7 @@ type Props = {
 export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDeleted }: Props): ReactElement {
   const { dialogs, photoFiles } = useServices();
   const hasFile = usePhotoUri(photoId) !== undefined;
+  const isBackedUp = useNotebook(hasBackup);
   const saveChanges = useSaveChanges();
 
   function sharePhoto(): void {
@@ -32,7 +35,7 @@ export function ViewerToolbar({ photoId, index, photoCount, onIndexChange, onDel
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: 'この写真を削除しますか？',
-      message: 'バックアップからも削除されます。\nこの操作は取り消せません。',
+      message: `${isBackedUp ? 'バックアップからも削除されます。\n' : ''}この操作は取り消せません。`,
       confirmLabel: '削除',
     });
     if (!isConfirmed) return;

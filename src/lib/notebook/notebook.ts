@@ -29,6 +29,11 @@ export const EMPTY_NOTEBOOK: Notebook = {
   backup: {},
 };
 
+/** Reports whether `notebook` has synced with a backup that was not deleted on this device since. */
+export function hasBackup(notebook: Notebook): boolean {
+  return notebook.backup.backupId !== undefined;
+}
+
 export function getRecord(notebook: Notebook, shrineId: string): ShrineRecord {
   return notebook.records.get(shrineId) ?? createBlankRecord(shrineId);
 }
