@@ -19,7 +19,7 @@ export function InnerShrineRow({ innerShrine, overline }: Props): ReactElement {
     <Touchable
       label={[overline, innerShrine.nameJa, appearance.label, time].filter(Boolean).join('、')}
       onPress={() =>
-        router.push({ pathname: '/inner-shrines/[innerShrineId]', params: { innerShrineId: innerShrine.id } })
+        router.navigate({ pathname: '/inner-shrines/[innerShrineId]', params: { innerShrineId: innerShrine.id } })
       }
     >
       <XStack items="center" gap={8} px="$cardPadding" py={12}>

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { ExternalMapLinks } from '@/components/map/external-map-links';
 import { SiteMap } from '@/components/map/site-map';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
-import { openShrine } from '@/components/shrine/open-shrine';
+import { useReturnToShrine } from '@/components/shrine/return-to-shrine';
 import { SourceSection } from '@/components/shrine/source-section';
 import { ArticleScrollView } from '@/components/ui/article-scroll-view';
 import { Card, GroupedList } from '@/components/ui/card';
@@ -58,12 +58,13 @@ export function InnerShrineScreen(): ReactElement {
 }
 
 function ArticleHeading({ innerShrine, parent }: SectionProps): ReactElement {
+  const returnToShrine = useReturnToShrine();
   const width = useContentWidth() - 8;
   const { nameJa, reading, siteType } = innerShrine;
   const fitsOneLine = nameJa.length * FONT_SIZES.title <= width;
   return (
     <YStack px={4} pb={4} mt={-12} items="flex-start">
-      <Touchable role="link" label={`${parent.nameJa}を開く`} onPress={() => openShrine(parent.id)}>
+      <Touchable role="link" label={`${parent.nameJa}を開く`} onPress={() => returnToShrine(parent.id)}>
         <BodyText size="footnote" secondary>
           <BodyText size="footnote" bold color="$accent">
             {parent.nameJa}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openPhotoViewer(photoId: string): void {
-  router.push({ pathname: '/photos', params: { photoId } });
+  router.navigate({ pathname: '/photos', params: { photoId } });
 }

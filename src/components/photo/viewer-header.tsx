@@ -2,7 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { openShrine } from '@/components/shrine/open-shrine';
+import { useReturnToShrine } from '@/components/shrine/return-to-shrine';
 import { ShrineName } from '@/components/shrine/shrine-name';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
@@ -14,6 +14,7 @@ import { VIEWER_BUTTON_SIZE, ViewerBar, ViewerButton } from './viewer-bar';
 type Props = { shrine: Shrine | undefined; onClose: () => void };
 
 export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
+  const returnToShrine = useReturnToShrine();
   return (
     <ViewerBar edge="top">
       <ViewerButton label="閉じる" icon={X} onPress={onClose} />
@@ -22,7 +23,7 @@ export function ViewerHeader({ shrine, onClose }: Props): ReactElement {
           role="link"
           label={shrine.nameJa}
           style={{ flex: 1, marginRight: VIEWER_BUTTON_SIZE }}
-          onPress={() => openShrine(shrine.id)}
+          onPress={() => returnToShrine(shrine.id)}
         >
           <YStack items="center">
             <ShrineName isCentered name={shrine.nameJa} color="$onPhotoBackdrop" />

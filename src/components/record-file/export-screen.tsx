@@ -48,7 +48,7 @@ export function ExportScreen(): ReactElement {
           title="書き出す記録がありません"
           message={'参拝を記録すると、\nファイルにして保管できます。'}
         >
-          <TextButton label="まとめて入力" onPress={() => router.push('/bulk-entry')} />
+          <TextButton label="まとめて入力" onPress={() => router.navigate('/bulk-entry')} />
         </EmptyState>
       </ScreenScrollView>
     );

@@ -9,7 +9,7 @@ export const SEARCH_PLACEHOLDER = '社名・地名・祭神・旧国';
 /** Looks like the search field and opens the search screen. */
 export function SearchLink(): ReactElement {
   return (
-    <Touchable label="一の宮を検索" style={{ flex: 1 }} onPress={() => router.push('/search')}>
+    <Touchable label="一の宮を検索" style={{ flex: 1 }} onPress={() => router.navigate('/search')}>
       <SearchPill>
         <BodyText flex={1} secondary numberOfLines={1}>
           {SEARCH_PLACEHOLDER}

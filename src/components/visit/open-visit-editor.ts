@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 /** Without `visitId` the editor adds a visit. */
 export function openVisitEditor(shrineId: string, visitId?: string): void {
-  router.push({ pathname: '/visit', params: { shrineId, ...(visitId !== undefined && { visitId }) } });
+  router.navigate({ pathname: '/visit', params: { shrineId, ...(visitId !== undefined && { visitId }) } });
 }
 
 /** Adds a visit whose date starts empty instead of today. */
 export function openUndatedVisitEditor(shrineId: string): void {
-  router.push({ pathname: '/visit', params: { shrineId, undated: 'true' } });
+  router.navigate({ pathname: '/visit', params: { shrineId, undated: 'true' } });
 }

@@ -1,29 +1,26 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { ProvinceMark } from '@/components/shrine/province-seal';
-import { ShrineName } from '@/components/shrine/shrine-name';
 import { FormLayout } from '@/components/ui/form-layout';
 import { StatusBanner } from '@/components/ui/status-banner';
 import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-app-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useNotebook, useShrineRecord } from '@/hooks/use-notebook';
+import { useNotebook } from '@/hooks/use-notebook';
 import { useSaveChanges } from '@/hooks/use-save-changes';
 import { useToday } from '@/hooks/use-today';
 import type { Shrine } from '@/lib/catalog/catalog-types';
-import { formatProvinceStem } from '@/lib/catalog/shrine-labels';
 import { formatDateInput, parseDateInput } from '@/lib/date-input';
-import { getShrineState } from '@/lib/notebook/flags';
 import type { Visit } from '@/lib/notebook/rows';
 import { getShrineVisits } from '@/lib/notebook/shrine-visits';
 import { buildVisit, deleteVisit, saveVisit } from '@/lib/notebook/visit-edits';
 import { createVisitFormSchema, type VisitFormValues } from '@/lib/notebook/visit-form';
 import { SCREEN_PADDING } from '@/tamagui.config';
+import { EditedShrineLink } from './edited-shrine-link';
 import { VisitDateField } from './visit-date-field';
 import { VisitEditorHeader } from './visit-editor-header';
 import { VisitNoteField } from './visit-note-field';
@@ -96,7 +93,7 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
         // The keyboard shrinks this view, which would leave the note below its bottom edge.
         onLayout={() => isNoteFocused && scrollViewRef.current?.scrollToEnd()}
       >
-        <EditedShrine shrine={shrine} />
+        <EditedShrineLink shrine={shrine} disabled={isClosing} />
         <VisitDateField
           control={control}
           storedDates={isClosing ? [] : otherVisits.flatMap(({ date }) => date ?? [])}
@@ -115,15 +112,5 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
         )}
       </ScrollView>
     </FormLayout>
-  );
-}
-
-function EditedShrine({ shrine }: { shrine: Shrine }): ReactElement {
-  const state = getShrineState(useShrineRecord(shrine.id));
-  return (
-    <XStack items="center" gap={12} px={4}>
-      <ProvinceMark provinceStem={formatProvinceStem(shrine)} state={state} size={40} />
-      <ShrineName name={shrine.nameJa} fontSize={19} />
-    </XStack>
   );
 }
