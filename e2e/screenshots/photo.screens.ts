@@ -21,6 +21,7 @@ async function openFileChooser(page: Page) {
 
 captureScreen('photo-row-empty', `${SHRINE_URL}?scenario=empty`, scrollToPhotos);
 captureScreen('photo-row-placeholder', `${SHRINE_URL}?scenario=empty&photos=3&missingPhotos=1`, scrollToPhotos);
+captureScreen('photo-row-full', `${SHRINE_URL}?scenario=empty&photos=4`, scrollToPhotos);
 captureScreen('photo-row-over-limit', `${SHRINE_URL}?scenario=empty&photos=5`, scrollToPhotos);
 captureScreen('photo-row-busy', `${SHRINE_URL}?scenario=empty&photos=1`, openFileChooser);
 captureScreen('photo-row-camera-denied', `${SHRINE_URL}?scenario=empty&camera=denied`, async (page) => {

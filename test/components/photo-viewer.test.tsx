@@ -154,3 +154,27 @@ describe('deleting', () => {
     expect(app.services.photoFiles.listIds()).toContain(PHOTO_ID);
   });
 });
+
+describe('opened from Shrine detail', () => {
+  async function openFromShrine() {
+    const notebook = createPhotoNotebook(['hitachi-kashima', 'ryukyu-naminoue', 'ezo-hokkaido']);
+    const app = await renderApp('/shrines/hitachi-kashima', { notebook });
+    await app.press('button', '御朱印の写真、1枚目');
+    return app;
+  }
+
+  test("shows only that shrine's photos", async () => {
+    await openFromShrine();
+
+    expectCurrentPhoto('鹿島神宮', '1 / 1');
+  });
+
+  test("closes after that shrine's last photo is deleted", async () => {
+    const { press, answerDialog } = await openFromShrine();
+
+    await press('button', '写真を削除');
+    await answerDialog('削除');
+
+    expect(screen.queryByRole('button', { name: '閉じる' })).not.toBeOnTheScreen();
+  });
+});

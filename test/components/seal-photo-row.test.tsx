@@ -91,6 +91,12 @@ describe('the limit of four per shrine', () => {
     expect(screen.queryByRole('button', { name: '撮影する' })).not.toBeOnTheScreen();
   });
 
+  test('is shown beside the count', async () => {
+    await renderShrine(repeatShrineId(SHRINE_ID, 4));
+
+    expect(await screen.findByText('4 / 4枚')).toBeOnTheScreen();
+  });
+
   test('does not hide further photos that were synced', async () => {
     await renderShrine(repeatShrineId(SHRINE_ID, 6));
 

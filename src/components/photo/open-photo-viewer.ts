@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
-export function openPhotoViewer(photoId: string): void {
-  router.navigate({ pathname: '/photos', params: { photoId } });
+/** With `shrineId` the viewer pages through that shrine's photos, and otherwise through all. */
+export function openPhotoViewer(photoId: string, shrineId?: string): void {
+  router.navigate({ pathname: '/photos', params: { photoId, ...(shrineId !== undefined && { shrineId }) } });
 }

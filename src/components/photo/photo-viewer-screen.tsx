@@ -16,8 +16,9 @@ function closeViewer(): void {
 }
 
 export function PhotoViewerScreen(): ReactElement {
-  const { photoId } = useLocalSearchParams<{ photoId?: string }>();
-  const photos = listBookPhotos(useNotebook((notebook) => notebook.photos));
+  const { photoId, shrineId } = useLocalSearchParams<{ photoId?: string; shrineId?: string }>();
+  const bookPhotos = listBookPhotos(useNotebook((notebook) => notebook.photos));
+  const photos = shrineId === undefined ? bookPhotos : bookPhotos.filter(({ shrine }) => shrine.id === shrineId);
   const [selection, setSelection] = useState<PhotoSelection>({
     photoId,
     index: photos.findIndex(({ id }) => id === photoId),

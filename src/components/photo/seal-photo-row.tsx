@@ -29,7 +29,10 @@ export function SealPhotoRow({ shrine }: { shrine: Shrine }): ReactElement {
   });
 
   return (
-    <Section title="御朱印の写真">
+    <Section
+      title="御朱印の写真"
+      detail={photos.length > 0 ? `${photos.length} / ${MAX_PHOTOS_PER_SHRINE}枚` : undefined}
+    >
       <GroupedList>
         {photos.length > 0 && <ThumbnailGrid photos={photos} />}
         {photos.length < MAX_PHOTOS_PER_SHRINE && (
@@ -50,7 +53,7 @@ function ThumbnailGrid({ photos }: { photos: SealPhoto[] }): ReactElement {
           key={photo.id}
           label={`御朱印の写真、${index + 1}枚目`}
           style={{ width: `${100 / MAX_PHOTOS_PER_SHRINE}%`, padding: 4 }}
-          onPress={() => openPhotoViewer(photo.id)}
+          onPress={() => openPhotoViewer(photo.id, photo.shrineId)}
         >
           <PhotoThumbnail photoId={photo.id} size="100%" />
         </Touchable>
