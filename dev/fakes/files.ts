@@ -1,3 +1,4 @@
+import noop from 'lodash-es/noop';
 import type { Files, PickedFile } from '@/services/files';
 
 function downloadJson(fileName: string, text: string): Promise<void> {
@@ -16,13 +17,13 @@ function pickWithFileInput(): Promise<PickedFile | undefined> {
     input.oncancel = () => resolve(undefined);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file && { name: file.name, byteCount: file.size, readText: () => file.text() });
+      resolve(file && { name: file.name, byteCount: file.size, readText: () => file.text(), removeCopy: noop });
     };
     input.click();
   });
 }
 
-/** A download stands in for the share sheet, and a file input for the document picker. */
+/** A download replaces the share sheet, and a file input the document picker. Neither leaves a copy to remove. */
 export function createPreviewFiles(): Files {
-  return { shareJson: downloadJson, pickFile: pickWithFileInput };
+  return { shareJson: downloadJson, removeExports: noop, pickFile: pickWithFileInput };
 }

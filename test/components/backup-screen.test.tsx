@@ -135,6 +135,16 @@ describe('the backup screen', () => {
     expect(services.storage.getString('notebook.unreadable.1')).toBeUndefined();
   });
 
+  test('erasing removes the last export', async () => {
+    const { press, answerDialog, services } = await renderApp('/backup', { notebook: NOTEBOOK });
+    await services.files.shareJson('export.json', '{}');
+
+    await press('button', ERASE_LABEL);
+    await answerDialog('消す');
+
+    expect(services.files.sharedFiles).toEqual([]);
+  });
+
   test('warns about unsent changes before erasing', async () => {
     const { press, answerDialog, getStoredNotebook } = await renderApp('/backup', {
       notebook: { ...NOTEBOOK, backup: { accountId: 'pilgrim', backupId: 'backup' } },

@@ -65,6 +65,17 @@ describe('import', () => {
     expect(getStoredNotebook().records.size).toBe(0);
   });
 
+  test.each([
+    ['accepted', SAMPLE_TEXT.length],
+    ['refused unread', IMPORT_SIZE_LIMIT_BYTES + 1],
+  ])('the copy of a file that is %s is removed', async (_, byteCount) => {
+    const file = { ...createPickedFile(SAMPLE_TEXT), byteCount };
+
+    await chooseFile(file);
+
+    expect(file.removeCopy).toHaveBeenCalledTimes(1);
+  });
+
   test('confirming reports the import', async () => {
     const { press } = await chooseFile(createPickedFile(SAMPLE_TEXT));
 

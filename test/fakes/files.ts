@@ -13,16 +13,20 @@ export function createFakeFiles(): FakeFiles {
       this.sharedFiles.push({ fileName, text });
       return Promise.resolve();
     },
+    removeExports() {
+      this.sharedFiles = [];
+    },
     pickFile() {
       return Promise.resolve(this.pickedFile);
     },
   };
 }
 
-export function createPickedFile(text: string): PickedFile {
+export function createPickedFile(text: string) {
   return {
     name: 'ichinomiya-20270111.json',
     byteCount: Buffer.byteLength(text),
     readText: () => Promise.resolve(text),
-  };
+    removeCopy: jest.fn(),
+  } satisfies PickedFile;
 }

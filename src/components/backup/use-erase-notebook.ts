@@ -14,7 +14,7 @@ function describeLoss(notebook: Notebook, pendingChanges: number): string {
 /** Returns a function that warns about unsent changes, asks for confirmation, and erases this device's records. */
 export function useEraseNotebook(): () => Promise<void> {
   const { notebookStore, syncStore } = useStores();
-  const { dialogs } = useServices();
+  const { dialogs, files } = useServices();
 
   return async () => {
     const { pendingChanges, eraseNotebook } = syncStore.getState();
@@ -24,6 +24,7 @@ export function useEraseNotebook(): () => Promise<void> {
       confirmLabel: '消す',
     });
     if (!isConfirmed) return;
+    files.removeExports();
     const failure = eraseNotebook();
     showToast(failure ? describeSyncFailure(failure) : 'この端末の記録を消しました');
   };

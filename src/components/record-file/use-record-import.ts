@@ -52,7 +52,7 @@ export function useRecordImport(): RecordImport {
   const [isReading, setIsReading] = useState(false);
 
   async function checkFile(file: PickedFile): Promise<ImportState> {
-    const result = await readImportFile(file, Date.now());
+    const result = await readImportFile(file, Date.now()).finally(() => file.removeCopy());
     if ('refusal' in result) return { step: 'refused', refusal: describeImportRefusal(result.refusal) };
     return createPreview(notebookStore.getState().notebook, file.name, result.rows);
   }
