@@ -17,6 +17,7 @@ import { createPreviewMapService } from './fakes/map';
 import { createBrowserNetwork, createFakeNetwork } from './fakes/network';
 import { createFakePhotoFiles } from './fakes/photo-files';
 import { createPreviewPhotoPicker } from './fakes/photo-picker';
+import { createFakeScreenReader } from './fakes/screen-reader';
 import { createFakeStorage } from './fakes/storage';
 import { getPreviewParameter } from './preview-parameters';
 import { addSamplePhotos } from './sample-photos';
@@ -55,6 +56,7 @@ export function createPreviewServices(): Services & { dialogs: FakeDialogs } {
     dialogs: createFakeDialogs(),
     links: { ...nativeLinks, openSystemSettings: () => Promise.resolve() },
     lifecycle: createFakeLifecycle(),
+    screenReader: createFakeScreenReader(getPreviewParameter('screenReader') === 'on'),
     location: createPreviewLocation(scenario),
     map: createPreviewMapService(scenario),
     files: createPreviewFiles(),

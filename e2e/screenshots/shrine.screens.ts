@@ -12,3 +12,6 @@ captureScreen('shrine-just-stamped', '/shrines/chichibu-chichibu?scenario=empty'
   page.getByRole('switch', { name: '御朱印' }).click(),
 );
 captureScreen('shrine-confirmation', KASHIMA_URL, (page) => page.getByRole('switch', { name: '参拝済み' }).click());
+captureScreen('shrine-toast-screen-reader', '/shrines/chichibu-chichibu?scenario=empty&screenReader=on', (page) =>
+  page.getByRole('switch', { name: '御朱印' }).click(),
+);

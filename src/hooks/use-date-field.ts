@@ -6,6 +6,8 @@ import { useToday } from './use-today';
 
 export type DateFieldState = DateInputResult & {
   text: string;
+  /** False until typing or a picker first changes `text`. */
+  isEdited: boolean;
   today: string;
   /** The last accepted date. Refused text leaves it unchanged. */
   selection: DateSelection;
@@ -25,11 +27,13 @@ export type DateFieldState = DateInputResult & {
 export function useDateField(initialText: string, onChangeText: (text: string) => void): DateFieldState {
   const today = useToday();
   const [text, setText] = useState(initialText);
+  const [isEdited, setIsEdited] = useState(false);
   const [input, setInput] = useState({ key: 0, defaultValue: initialText });
   const [selection, storeSelection] = useState(() => createSelection(parseDateInput(initialText, today).date, today));
 
   function updateText(nextText: string): void {
     setText(nextText);
+    setIsEdited(true);
     onChangeText(nextText);
   }
 
@@ -52,6 +56,7 @@ export function useDateField(initialText: string, onChangeText: (text: string) =
   return {
     ...parseDateInput(text, today),
     text,
+    isEdited,
     today,
     selection,
     input,

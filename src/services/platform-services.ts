@@ -13,6 +13,7 @@ import { createNativeMapService } from './map/native-map-service';
 import { createNativeNetwork } from './network';
 import { createNativePhotoFiles } from './photo-files';
 import { nativePhotoPicker } from './photo-picker';
+import { createNativeScreenReader } from './screen-reader';
 import type { Services } from './services';
 
 /** Without `serverUrl` the app works locally and sends nothing. */
@@ -24,6 +25,7 @@ export function createPlatformServices(serverUrl: string | undefined): Services 
     links: nativeLinks,
     network: createNativeNetwork(),
     lifecycle: nativeLifecycle,
+    screenReader: createNativeScreenReader(),
     location: nativeLocation,
     map: createNativeMapService(),
     files: nativeFiles,

@@ -12,6 +12,7 @@ import type { MapService } from './map/map-service';
 import type { Network } from './network';
 import type { PhotoFiles } from './photo-files';
 import type { PhotoPicker } from './photo-picker';
+import type { ScreenReader } from './screen-reader';
 
 /** Everything that crosses the device boundary. An entry point creates it and passes it to `AppRoot`. */
 export type Services = {
@@ -20,6 +21,7 @@ export type Services = {
   links: Links;
   network: Network;
   lifecycle: Lifecycle;
+  screenReader: ScreenReader;
   location: LocationService;
   map: MapService;
   files: Files;

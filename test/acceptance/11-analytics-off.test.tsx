@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { ANALYTICS_BATCH_DELAY_MS } from '@/store/analytics';
 import { advanceTime, renderApp } from '../support/render-app';
 
@@ -13,7 +12,7 @@ async function browseFiveScreens(press: (role: string, name: string | RegExp) =>
 
 test('with analytics off, browsing five screens sends nothing', async () => {
   const { press, services } = await renderApp('/settings');
-  await fireEvent(await screen.findByLabelText('匿名の利用状況を送る'), 'valueChange', false);
+  await press('switch', '匿名の利用状況を送る');
 
   await browseFiveScreens(press);
 

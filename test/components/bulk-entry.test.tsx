@@ -132,9 +132,9 @@ test('the seal chip records a seal', async () => {
 });
 
 test('the seal switch turns on the seal of each checked row', async () => {
-  const { checkShrine } = await openBulkEntry();
+  const { checkShrine, press } = await openBulkEntry();
 
-  await fireEvent(screen.getByLabelText('御朱印も一緒に記録'), 'valueChange', true);
+  await press('switch', '御朱印も一緒に記録');
   await checkShrine('鹿島神宮');
 
   expect(screen.getByRole('checkbox', { name: '鹿島神宮の御朱印' })).toBeChecked();

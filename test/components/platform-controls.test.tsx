@@ -1,11 +1,12 @@
 import { TamaguiProvider } from '@tamagui/core';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { CameraButtons } from '@/components/map/camera-buttons';
+import { FailureLayout } from '@/components/shell/failure-layout';
 import { CappedText } from '@/components/ui/capped-text';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { GroupedRow } from '@/components/ui/grouped-row';
@@ -23,7 +24,7 @@ jest.mock('react-native-screens', () => ({
 }));
 
 const isIos = Platform.OS === 'ios';
-const INSETS = { top: 0, right: 0, bottom: 34, left: 0 };
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 const renderControl = (control: ReactElement) =>
   render(
@@ -64,6 +65,25 @@ test.each([
   await renderControl(control);
 
   expect(screen.getByLabelText(label)).toHaveProp('accessibilityLabel', label);
+});
+
+test('a switch row is one control, which includes its title', async () => {
+  const onValueChange = jest.fn();
+  await renderControl(<SwitchRow title="御朱印" icon={Stamp} value onValueChange={onValueChange} />);
+
+  await userEvent.press(screen.getByText('御朱印'));
+
+  expect(screen.getByRole('switch')).toBeChecked();
+  expect(onValueChange).toHaveBeenCalledWith(false);
+});
+
+test('a failure screen keeps its content inside the safe area', async () => {
+  await renderControl(<FailureLayout title="失敗" />);
+
+  expect(screen.root).toHaveProp(
+    'contentContainerStyle',
+    expect.objectContaining({ paddingTop: 20 + INSETS.top, paddingBottom: 64 + INSETS.bottom }),
+  );
 });
 
 test('a filter chip takes the first tap while the keyboard is open', async () => {

@@ -1,10 +1,11 @@
 import { addNetworkStateListener } from 'expo-network';
-import { Alert } from 'react-native';
+import { AccessibilityInfo, Alert } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { nativeDialogs } from '@/services/dialogs';
 import { createMmkvStorage } from '@/services/key-value-storage';
 import { nativeLifecycle } from '@/services/lifecycle';
 import { createNativeNetwork } from '@/services/network';
+import { createNativeScreenReader } from '@/services/screen-reader';
 
 jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
 jest.mock('expo-network', () => ({
@@ -64,4 +65,16 @@ test('a fatal error reaches the listener before the previous handler', () => {
   ErrorUtils.getGlobalHandler()(new Error('Fatal error.'), true);
 
   expect(calls).toEqual(['listener', 'previous']);
+});
+
+test('the screen reader state is read at launch and follows its changes', async () => {
+  const accessibilityInfo = jest.mocked(AccessibilityInfo);
+  accessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+
+  const screenReader = createNativeScreenReader();
+  await Promise.resolve();
+  expect(screenReader.isEnabled()).toBe(true);
+  accessibilityInfo.addEventListener.mock.lastCall?.[1](false);
+
+  expect(screenReader.isEnabled()).toBe(false);
 });

@@ -9,6 +9,7 @@ import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeNetwork } from '../../dev/fakes/network';
 import { createFakePhotoFiles } from '../../dev/fakes/photo-files';
+import { createFakeScreenReader } from '../../dev/fakes/screen-reader';
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { createFakeFiles } from '../fakes/files';
 import { createFakeMapService } from '../fakes/map';
@@ -29,6 +30,7 @@ export function createTestServices(notebook?: Notebook) {
       openSystemSettings: createAsyncSpy(),
     },
     lifecycle: createFakeLifecycle(),
+    screenReader: createFakeScreenReader(),
     location: createFakeLocation(),
     map: createFakeMapService(),
     files: createFakeFiles(),

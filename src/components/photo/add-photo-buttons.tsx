@@ -7,8 +7,10 @@ import { ActivityIndicator } from 'react-native';
 import { BodyText } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import type { PhotoSource } from '@/hooks/use-add-photos';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 
+const BUSY_MESSAGE = '写真を読み込んでいます';
 const ROW_MIN_HEIGHT = 54;
 const BUTTON_STYLE = { flex: 1, padding: 8 };
 
@@ -16,12 +18,13 @@ type Props = { isBusy: boolean; onPress: (source: PhotoSource) => void };
 
 export function AddPhotoButtons({ isBusy, onPress }: Props): ReactElement {
   const palette = usePalette();
+  useAnnouncement(isBusy ? BUSY_MESSAGE : undefined);
   if (isBusy) {
     return (
       <XStack items="center" justify="center" gap={10} minH={ROW_MIN_HEIGHT} px="$cardPadding">
         <ActivityIndicator aria-hidden color={palette.textSecondary} />
-        <BodyText aria-live="polite" shrink={1} secondary>
-          写真を読み込んでいます
+        <BodyText shrink={1} secondary>
+          {BUSY_MESSAGE}
         </BodyText>
       </XStack>
     );

@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { BodyText } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { searchShrines } from '@/lib/search';
 import { SearchResultRow } from './search-result-row';
 
@@ -19,7 +19,7 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   const rows = searchShrines(query).map((result) => ({ id: result.shrine.id, result }));
   const summary = rows.length === 0 ? NO_RESULT_TITLE : `${rows.length}社`;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(summary), [summary]);
+  useAnnouncement(summary);
 
   const header = (
     <BodyText role="heading" size="footnote" secondary bold px={4} py={8}>

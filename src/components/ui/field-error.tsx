@@ -1,13 +1,13 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Icon } from './icon';
 import { BodyText } from './text';
 
 /** The error text below a field. Screen readers announce it when it appears. */
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <XStack gap={6} px={4}>
       <YStack pt={2}>

@@ -1,8 +1,8 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Icon } from './icon';
 import { BodyText } from './text';
 import { TONE_COLORS, type Tone } from './tone';
@@ -12,7 +12,7 @@ type Props = { title: string; message?: string; tone?: Tone; icon?: LucideIcon; 
 /** An inline result or error. Screen readers announce it when it appears. */
 export function StatusBanner({ title, message, tone = 'accent', icon = CircleAlert, children }: Props): ReactElement {
   const { fill, text } = TONE_COLORS[tone];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(message === undefined ? title : `${title}。${message}`);
   return (
     <XStack gap={10} p="$cardPadding" rounded="$card" bg={`$${fill}`}>
       <YStack pt={2}>

@@ -1,9 +1,12 @@
 import { XStack } from '@tamagui/stacks';
-import type { ReactElement, ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
+import { useServices } from '@/hooks/use-app-context';
 import { FLOATING_SHADOW } from '@/tamagui.config';
+import { Icon } from './icon';
 import { TAB_BAR_HEIGHT, useFloatingBottomOffset } from './screen-layout';
 import { BodyText } from './text';
 import { Touchable } from './touchable';
@@ -16,10 +19,13 @@ const TAB_BAR_GAP = 8;
 
 /** Shows one short sentence, replacing any toast that is still visible. */
 export function showToast(message: string, action?: ToastAction): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(
+    action ? `${message}\n画面の下に「${action.label}」ボタンがあります` : message,
+  );
   toast.dismiss();
   toast.custom(<ToastContent message={message} action={action} />, {
-    duration: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    // `ToastButtons` holds the timer of a toast with an action.
+    duration: action ? Infinity : TOAST_DURATION_MS,
   });
 }
 
@@ -58,20 +64,45 @@ function ToastContent({ message, action }: { message: string; action?: ToastActi
       <BodyText flex={1} py={12} size="footnote" fontSize={14} color="$screenBackground">
         {message}
       </BodyText>
-      {action && (
+      {action && <ToastButtons action={action} />}
+    </XStack>
+  );
+}
+
+/** Dismisses the toast after `ACTION_TOAST_DURATION_MS`, or shows a close button while a screen reader is on. */
+function ToastButtons({ action }: { action: ToastAction }): ReactElement {
+  const { screenReader } = useServices();
+  const isScreenReaderEnabled = useSyncExternalStore(screenReader.subscribe, screenReader.isEnabled);
+
+  useEffect(() => {
+    if (isScreenReaderEnabled) return undefined;
+    const timer = setTimeout(dismissToast, ACTION_TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isScreenReaderEnabled]);
+
+  return (
+    <>
+      <Touchable
+        label={action.label}
+        style={{ flexShrink: 1 }}
+        onPress={() => {
+          dismissToast();
+          action.onPress();
+        }}
+      >
+        <BodyText bold size="footnote" fontSize={14} color="$accentOnInverse">
+          {action.label}
+        </BodyText>
+      </Touchable>
+      {isScreenReaderEnabled && (
         <Touchable
-          label={action.label}
-          style={{ flexShrink: 1 }}
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
+          label="お知らせを閉じる"
+          style={{ alignItems: 'center', marginHorizontal: -12 }}
+          onPress={dismissToast}
         >
-          <BodyText bold size="footnote" fontSize={14} color="$accentOnInverse">
-            {action.label}
-          </BodyText>
+          <Icon icon={X} color="screenBackground" size={18} />
         </Touchable>
       )}
-    </XStack>
+    </>
   );
 }

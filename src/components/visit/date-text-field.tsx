@@ -6,6 +6,7 @@ import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { DateFieldState } from '@/hooks/use-date-field';
 import { formatDateReading } from '@/lib/dates/date-reading';
 import type { ColorName } from '@/tamagui.config';
@@ -35,6 +36,9 @@ export function DateTextField(props: Props): ReactElement {
   const [isTyping, setIsTyping] = useState(false);
   const visibleError = errorMessage ?? (isTyping ? undefined : field.refusal?.message);
   const hasHint = visibleError === undefined && field.date === undefined && (field.text !== '' || hasPersistentHint);
+  const reading = field.date === undefined ? undefined : formatDateReading(field.date, field.text);
+  // The initial date is not announced, because a list mounts its fields while it scrolls.
+  useAnnouncement(field.isEdited ? reading : undefined);
 
   return (
     <YStack gap={6}>
@@ -66,7 +70,7 @@ export function DateTextField(props: Props): ReactElement {
         {accessory}
       </XStack>
       {visibleError !== undefined && <FieldError message={visibleError} />}
-      {field.date !== undefined && <DateReading reading={formatDateReading(field.date, field.text)} />}
+      {reading !== undefined && <DateReading reading={reading} />}
       {hasHint && (
         <BodyText px={4} size="metadata" secondary>
           {DATE_EXAMPLES}
@@ -78,7 +82,7 @@ export function DateTextField(props: Props): ReactElement {
 
 function DateReading({ reading }: { reading: string }): ReactElement {
   return (
-    <XStack gap={6} px={4} aria-live="polite">
+    <XStack gap={6} px={4}>
       <YStack pt={2}>
         <Icon icon={Check} color="visited" size={15} strokeWidth={2.5} />
       </YStack>

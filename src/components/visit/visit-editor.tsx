@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { FormLayout } from '@/components/ui/form-layout';
 import { StatusBanner } from '@/components/ui/status-banner';
 import { TextButton } from '@/components/ui/text-button';
@@ -38,6 +39,7 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
   const { createUuid } = useServices();
   const saveChanges = useSaveChanges();
   const today = useToday();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const [lastErrorMessage, setLastErrorMessage] = useState<string>();
@@ -67,8 +69,8 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
   }
 
   function scrollToError(errors: FieldErrors<VisitFormValues>): void {
-    if (errors.dateText) scrollViewRef.current?.scrollTo({ y: 0 });
-    else scrollViewRef.current?.scrollToEnd();
+    if (errors.dateText) scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    else scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }
 
   function deleteWithUndo(deletedVisit: Visit): void {
@@ -91,7 +93,7 @@ export function VisitEditor({ shrine, visit, startsUndated }: Props): ReactEleme
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: 12, paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 }}
         // The keyboard shrinks this view, which would leave the note below its bottom edge.
-        onLayout={() => isNoteFocused && scrollViewRef.current?.scrollToEnd()}
+        onLayout={() => isNoteFocused && scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
       >
         <EditedShrineLink shrine={shrine} disabled={isClosing} />
         <VisitDateField
