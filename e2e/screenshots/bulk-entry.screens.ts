@@ -28,6 +28,11 @@ captureScreen('bulk-entry-picker', EMPTY_URL, async (page) => {
   await checkShrine(page, '鳥海山大物忌神社 蕨岡口之宮', 'H28.5.3');
   await page.getByRole('button', { name: 'カレンダーで選ぶ' }).click();
 });
+captureScreen('bulk-entry-picker-empty', EMPTY_URL, async (page) => {
+  await typeQuery(page, '蕨岡');
+  await checkShrine(page, '鳥海山大物忌神社 蕨岡口之宮');
+  await page.getByRole('button', { name: 'カレンダーで選ぶ' }).click();
+});
 captureScreen('bulk-entry-no-match', EMPTY_URL, (page) => typeQuery(page, 'ぬぬぬ'));
 captureScreen('bulk-entry-none-checked', EMPTY_URL, (page) => page.getByRole('radio', { name: '選択中' }).click());
 captureScreen('bulk-entry-refused-date', EMPTY_URL, async (page) => {

@@ -19,8 +19,8 @@ export type DateFieldState = DateInputResult & {
   setTypedText: (text: string) => void;
   setSelection: (selection: DateSelection) => void;
   selectDate: (date: string) => void;
-  /** Sets where the pickers start once a precision is chosen. It does not change the text. */
-  suggestDate: (date: string) => void;
+  /** Changes what the pickers show, and leaves `text` as it is. */
+  previewSelection: (selection: DateSelection) => void;
 };
 
 /** Synchronizes a typed date with its pickers. The text is the value; `initialText` is read on mount only. */
@@ -51,7 +51,6 @@ export function useDateField(initialText: string, onChangeText: (text: string) =
   }
 
   const selectDate = (date: string): void => setSelection(createSelection(date, selection.day));
-  const suggestDate = (date: string): void => storeSelection({ ...selection, day: getDayWithin(date, selection.day) });
 
   return {
     ...parseDateInput(text, today),
@@ -63,7 +62,7 @@ export function useDateField(initialText: string, onChangeText: (text: string) =
     setTypedText,
     setSelection,
     selectDate,
-    suggestDate,
+    previewSelection: storeSelection,
   };
 }
 

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 /** Every date is a local day as `YYYY-MM-DD`. */
@@ -10,12 +10,14 @@ export type DatePickerProps = {
   maximumDate: string;
   onChange: (date: string) => void;
   accentColor: string;
+  /** Opens Android's dialog on mount. */
+  autoOpen: boolean;
   /** Drawn instead of a calendar on Android, where the picker is a dialog. */
   renderDialogButton: (openDialog: () => void) => ReactElement;
 };
 
 export function NativeDatePicker(props: DatePickerProps): ReactElement {
-  const { value, minimumDate, maximumDate, onChange, accentColor, renderDialogButton } = props;
+  const { value, minimumDate, maximumDate, onChange, accentColor, autoOpen, renderDialogButton } = props;
   const options = {
     mode: 'date' as const,
     // Noon stays on the same day across a daylight saving change.
@@ -24,6 +26,12 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
     maximumDate: dayjs(maximumDate).endOf('day').toDate(),
     onValueChange: (_event: unknown, date: Date) => onChange(dayjs(date).format('YYYY-MM-DD')),
   };
-  if (Platform.OS === 'android') return renderDialogButton(() => DateTimePickerAndroid.open(options));
+  const openDialog = (): void => DateTimePickerAndroid.open(options);
+  const handleMount = useEffectEvent(() => {
+    if (autoOpen && Platform.OS === 'android') openDialog();
+  });
+  useEffect(() => handleMount(), []);
+
+  if (Platform.OS === 'android') return renderDialogButton(openDialog);
   return <DateTimePicker {...options} display="inline" accentColor={accentColor} style={{ alignSelf: 'center' }} />;
 }

@@ -89,11 +89,24 @@ test("a row's pickers write to its date", async () => {
   expect(getStoredDates()).toEqual([['hitachi-kashima', '2016-05']]);
 });
 
-test('opening and closing the pickers records no date', async () => {
+test('the calendar of an empty row opens at once', async () => {
+  const { checkShrine, press } = await openBulkEntry();
+  await checkShrine('香取神宮', 'H28.5.3');
+  await checkShrine('鹿島神宮');
+
+  await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
+  await press('button', '2016年5月4日');
+
+  expect(getDateInput('鹿島神宮')).toHaveDisplayValue('2016年5月4日');
+});
+
+test('opening the pickers, changing the precision and closing them records no date', async () => {
   const { checkShrine, press, getStoredDates } = await openBulkEntry();
   await checkShrine('鹿島神宮');
 
   await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
+  await press('tab', '不明');
+  await press('tab', '年月日');
   await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
   await press('button', '1社を保存');
 
@@ -106,7 +119,7 @@ test('the pickers of an empty row start at the date entered last', async () => {
   await checkShrine('鹿島神宮');
 
   await press('button', '鹿島神宮の参拝日をカレンダーで選ぶ');
-  await press('tab', '年月日');
+  await press('button', '2016年5月3日にする');
 
   expect(getDateInput('鹿島神宮')).toHaveDisplayValue('2016年5月3日');
 });

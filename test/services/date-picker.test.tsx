@@ -9,18 +9,25 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-/** Returns the options that reach the inline calendar on iOS, or the dialog on Android. */
-async function openPicker(onChange = jest.fn()) {
+beforeEach(() => jest.clearAllMocks());
+
+async function renderPicker({ onChange = jest.fn(), autoOpen = false }) {
   await render(
     <NativeDatePicker
       value="2019-01-01"
       minimumDate="1900-01-01"
       maximumDate="2027-01-11"
       accentColor="#BF3A26"
+      autoOpen={autoOpen}
       onChange={onChange}
       renderDialogButton={(openDialog) => <Button title="open" onPress={openDialog} />}
     />,
   );
+}
+
+/** Returns the options that reach the inline calendar on iOS, or the dialog on Android. */
+async function openPicker(onChange = jest.fn()) {
+  await renderPicker({ onChange });
   if (Platform.OS === 'ios') return jest.mocked(DateTimePicker).mock.lastCall?.[0];
   await fireEvent.press(screen.getByRole('button'));
   return jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
@@ -43,4 +50,10 @@ test.each([0, 23])('reports the local day of a value at hour %i', async (hour) =
   options?.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date);
 
   expect(onChange).toHaveBeenCalledWith('2016-05-03');
+});
+
+test.each([true, false])("autoOpen %s decides whether Android's dialog opens on mount", async (autoOpen) => {
+  await renderPicker({ autoOpen });
+
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(autoOpen && Platform.OS === 'android' ? 1 : 0);
 });

@@ -9,6 +9,7 @@ import { DateSelector } from '@/components/visit/date-selector';
 import { DateTextField } from '@/components/visit/date-text-field';
 import { RecordedDateNote } from '@/components/visit/recorded-date-note';
 import { useDateField } from '@/hooks/use-date-field';
+import { getDayWithin } from '@/lib/dates/date-selection';
 import { NAME_INDENT } from './bulk-row-summary';
 
 type Props = {
@@ -29,10 +30,12 @@ export function BulkDateField(props: Props): ReactElement {
   const { label, initialText, suggestedDate, storedDates, onChangeText, ...textFieldProps } = props;
   const field = useDateField(initialText, onChangeText);
   const [isSelectorOpen, setIsSelectorOpen] = useState(false);
+  const isEmpty = field.text === '';
 
   function toggleSelector(): void {
     Keyboard.dismiss();
-    if (!isSelectorOpen && field.text === '') field.suggestDate(suggestedDate ?? field.today);
+    if (!isSelectorOpen && isEmpty)
+      field.previewSelection({ precision: 'day', day: getDayWithin(suggestedDate, field.today) });
     setIsSelectorOpen(!isSelectorOpen);
   }
 
@@ -59,7 +62,7 @@ export function BulkDateField(props: Props): ReactElement {
         />
         <RecordedDateNote date={field.date} storedDates={storedDates} />
       </YStack>
-      {isSelectorOpen && <DateSelector field={field} pickerOutset={8} />}
+      {isSelectorOpen && <DateSelector field={field} isPreview={isEmpty} pickerOutset={8} />}
     </YStack>
   );
 }

@@ -10,7 +10,7 @@ import { PickerNotice } from './picker-notice';
 /** Android's picker starts in 1900, and both native calendars are Julian before 1582. */
 const EARLIEST_PICKER_DATE = '1900-01-01';
 
-export function DayPicker({ value, today, onChange }: PickerProps): ReactElement {
+export function DayPicker({ value, today, autoOpen, onChange }: PickerProps & { autoOpen: boolean }): ReactElement {
   const { DatePicker } = useServices();
   const { accent } = usePalette();
   if (value < EARLIEST_PICKER_DATE)
@@ -21,6 +21,7 @@ export function DayPicker({ value, today, onChange }: PickerProps): ReactElement
       minimumDate={EARLIEST_PICKER_DATE}
       maximumDate={today}
       accentColor={accent}
+      autoOpen={autoOpen}
       onChange={onChange}
       renderDialogButton={(openDialog) => (
         <GroupedRow title="カレンダーで選ぶ" icon={CalendarDays} value={formatDate(value)} onPress={openDialog} />
