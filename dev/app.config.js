@@ -8,5 +8,6 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', lang: 'ja' },
+  extra: { router: { sitemap: false } },
   experiments: { reactCompiler: true },
 };

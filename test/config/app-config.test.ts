@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 type ManifestElement = { $: Record<string, string> };
 
 type ResolvedConfig = {
-  extra: { hasAndroidMapsKey: boolean };
+  extra: { hasAndroidMapsKey: boolean; router: { sitemap?: boolean } };
   ios: { infoPlist: Record<string, unknown> };
   _internal: {
     modResults: {
@@ -77,6 +77,10 @@ test("Android uses the app's own backup rules", () => {
     'android:fullBackupContent': '@xml/backup_rules',
     'android:dataExtractionRules': '@xml/data_extraction_rules',
   });
+});
+
+test("the router's English sitemap is off", () => {
+  expect(extra.router.sitemap).toBe(false);
 });
 
 test('a build without a Maps key says so', () => {
