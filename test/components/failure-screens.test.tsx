@@ -51,6 +51,15 @@ describe('unreadable stored data', () => {
     expect(services.files.sharedFiles.map((file) => file.text)).toEqual(['{"version":']);
   });
 
+  test('says what to do when sharing fails', async () => {
+    const { press, services } = await renderUnreadable();
+    jest.spyOn(services.files, 'shareJson').mockRejectedValue(new Error('No space left on device.'));
+
+    await press('button', 'データを書き出して保管');
+
+    expect(await screen.findByText(/書き出せませんでした.*空き容量/s)).toBeOnTheScreen();
+  });
+
   test('is replaced by a new notebook after confirmation', async () => {
     const { press, answerDialog } = await renderUnreadable();
 

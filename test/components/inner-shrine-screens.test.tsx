@@ -45,6 +45,15 @@ test('a source opens its URL', async () => {
   expect(services.links.openInAppBrowser).toHaveBeenCalledWith(source!.url);
 });
 
+test('a source that fails to open says what to do', async () => {
+  const { article, user, services } = await openArticle(({ id }) => id === 'noto-keta-okumiya');
+  services.links.openInAppBrowser.mockRejectedValue(new Error('No browser is available.'));
+
+  await user.press(await screen.findByText(getSources(article.sourceIds)[0]!.title));
+
+  expect(await screen.findByText(/開けませんでした.*もう一度お試しください/s)).toBeOnTheScreen();
+});
+
 test('a mountain route without a sourced season says so', async () => {
   await openArticle(({ isMountainRoute, season }) => isMountainRoute && season === undefined);
 

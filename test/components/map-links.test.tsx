@@ -10,20 +10,20 @@ const ENCODED_NAME = encodeURIComponent('大神神社');
 const GOOGLE_MAPS_URL = 'https://www.google.com/maps/search/?api=1&query=35.29142%2C136.79322';
 
 describe('map links', () => {
-  test('Apple マップ opens the coordinates, labelled with the name', async () => {
+  test('Appleマップ opens the coordinates, labelled with the name', async () => {
     const { press, services } = await renderApp(SHRINE_URL);
 
-    await press('button', 'Apple マップ');
+    await press('button', 'Appleマップ');
 
     expect(services.links.openExternally.mock.calls).toEqual([
       [`https://maps.apple.com/?ll=35.29142,136.79322&q=${ENCODED_NAME}`],
     ]);
   });
 
-  test('Google マップ opens the coordinates', async () => {
+  test('Googleマップ opens the coordinates', async () => {
     const { press, services } = await renderApp(SHRINE_URL);
 
-    await press('button', 'Google マップ');
+    await press('button', 'Googleマップ');
 
     const expected = Platform.OS === 'android' ? `geo:0,0?q=35.29142,136.79322(${ENCODED_NAME})` : GOOGLE_MAPS_URL;
     expect(services.links.openExternally.mock.calls).toEqual([[expected]]);
@@ -35,7 +35,7 @@ describe('map links', () => {
       url?.startsWith('geo:') ? Promise.reject(new Error('No handler.')) : Promise.resolve(),
     );
 
-    await press('button', 'Google マップ');
+    await press('button', 'Googleマップ');
 
     expect(services.links.openExternally).toHaveBeenLastCalledWith(GOOGLE_MAPS_URL);
   });
@@ -44,7 +44,7 @@ describe('map links', () => {
     const { press, services } = await renderApp(SHRINE_URL);
     services.links.openExternally.mockRejectedValue(new Error('No handler.'));
 
-    await press('button', 'Google マップ');
+    await press('button', 'Googleマップ');
 
     expect(services.links.openInAppBrowser).toHaveBeenCalledWith(GOOGLE_MAPS_URL);
   });
@@ -54,7 +54,7 @@ describe('map links', () => {
     services.links.openExternally.mockRejectedValue(new Error('No handler.'));
     services.links.openInAppBrowser.mockRejectedValue(new Error('No browser.'));
 
-    await press('button', 'Apple マップ');
+    await press('button', 'Appleマップ');
 
     expect(await screen.findByText(/^地図を開けません/)).toBeOnTheScreen();
   });

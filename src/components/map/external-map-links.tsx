@@ -27,14 +27,14 @@ export function ExternalMapLinks({ name, position, caveat }: Props): ReactElemen
       )}
       <TextButton
         variant="secondary"
-        label="Apple マップ"
+        label="Appleマップ"
         icon={Navigation}
         style={BUTTON_STYLE}
         onPress={openAppleMaps}
       />
       <TextButton
         variant="secondary"
-        label="Google マップ"
+        label="Googleマップ"
         icon={Navigation}
         style={BUTTON_STYLE}
         onPress={openGoogleMaps}

@@ -11,13 +11,15 @@ export function UnreadableDataScreen({ unreadableText }: { unreadableText: strin
   const { notebookStore } = useStores();
 
   function shareUnreadableText(): void {
-    files.shareJson('ichinomichi-recovery.json', unreadableText).catch(() => showToast('書き出せませんでした。'));
+    files
+      .shareJson('ichinomichi-recovery.json', unreadableText)
+      .catch(() => showToast('書き出せませんでした。\n空き容量を確認してください。'));
   }
 
   async function startNewNotebook(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: '新しい記録帳で始めますか？',
-      message: '読み込めないデータは消さずに端末へ保管します。バックアップがあれば、同期すると記録が戻ります。',
+      message: '開けないデータは消さずに端末へ保管します。バックアップがあれば、同期すると記録が戻ります。',
       confirmLabel: '始める',
     });
     const failure = isConfirmed && notebookStore.getState().archiveUnreadableText();
@@ -27,8 +29,8 @@ export function UnreadableDataScreen({ unreadableText }: { unreadableText: strin
   return (
     <FailureLayout
       icon={FileExclamationPoint}
-      title="記録を読み込めません"
-      message={'データは消さずに残してあります。\nアプリを最新版にすると\n読み込める場合があります。'}
+      title="記録帳を開けません"
+      message={'データは消さずに残してあります。\nアプリを最新版にすると\n開ける場合があります。'}
     >
       <TextButton label="データを書き出して保管" onPress={shareUnreadableText} />
       <TextButton variant="secondary" label="新しい記録帳で始める" onPress={() => void startNewNotebook()} />

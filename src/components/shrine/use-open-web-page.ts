@@ -5,6 +5,6 @@ import { useServices } from '@/hooks/use-app-context';
 export function useOpenWebPage(): (url: string) => void {
   const { links } = useServices();
   return (url) => {
-    links.openInAppBrowser(url).catch(() => showToast('ページを開けませんでした。'));
+    links.openInAppBrowser(url).catch(() => showToast('ページを開けませんでした。\nもう一度お試しください。'));
   };
 }
