@@ -4,8 +4,13 @@ import { captureScreen } from './capture-screen';
 const EMPTY_URL = '/bulk-entry?scenario=empty';
 const IN_PROGRESS_URL = '/bulk-entry?scenario=in-progress';
 
-const typeQuery = (page: Page, query: string) => page.getByRole('searchbox').fill(query);
 const pressSave = (page: Page) => page.getByRole('button', { name: /社を保存/ }).click();
+
+async function typeQuery(page: Page, query: string): Promise<void> {
+  await page.getByRole('searchbox').fill(query);
+  // The options disappear when the debounced filter applies. A click before that can miss its moving row.
+  await page.getByRole('switch').waitFor({ state: 'hidden' });
+}
 
 async function checkShrine(page: Page, name: string, dateText = ''): Promise<void> {
   await page.getByRole('checkbox', { name: `${name}、` }).click();

@@ -182,7 +182,7 @@ describe('the choice after signing in to a different account', () => {
   test('says what erasing does', async () => {
     await renderConflict();
 
-    expect(screen.getByRole('button', { name: /この端末の記録は消えます.*バックアップから復元/s })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /この端末の記録を消し.*バックアップを復元/s })).toBeOnTheScreen();
   });
 
   test('erases the records', async () => {

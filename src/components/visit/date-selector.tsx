@@ -43,6 +43,10 @@ export function DateSelector({ field, isPreview = false, pickerOutset = 0 }: Pro
         value={selection.precision}
         onChange={(precision) => changeSelection({ ...selection, precision })}
       />
+      {/* The iOS calendar reports only a change, so a tap on the date that it already shows selects nothing. */}
+      {isPreview && date !== undefined && (
+        <TextButton variant="plain" icon={Check} label={`${formatDate(date)}にする`} onPress={() => selectDate(date)} />
+      )}
       <Card mx={-pickerOutset} p={selection.precision === 'day' ? 4 : 11}>
         {Picker && date !== undefined ? (
           <Picker value={date} today={today} autoOpen={isPreview} onChange={selectDate} />
@@ -50,10 +54,6 @@ export function DateSelector({ field, isPreview = false, pickerOutset = 0 }: Pro
           <PickerNotice message={`日付を決めずに記録します。\n年表では「${UNDATED_LABEL}」に並びます。`} />
         )}
       </Card>
-      {/* The iOS calendar reports only a change, so a tap on the date that it already shows selects nothing. */}
-      {isPreview && date !== undefined && (
-        <TextButton variant="plain" icon={Check} label={`${formatDate(date)}にする`} onPress={() => selectDate(date)} />
-      )}
     </YStack>
   );
 }
