@@ -32,10 +32,18 @@ type Props = {
   isGroupedByRegion?: boolean;
 };
 
+/** Stays true after the first focus, so that opening a shrine does not render the sheet again. */
+function useHasBeenFocused(): boolean {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused;
+}
+
 /** A map above a list sheet. One filter applies to both. */
 export function MapScreenLayout({ title, shrines, collapsedDetent, isGroupedByRegion = false }: Props): ReactElement {
   const palette = usePalette();
-  const isFocused = useIsFocused();
+  const hasBeenFocused = useHasBeenFocused();
   const { width, height } = useWindowDimensions();
   const expandedDetent = 1 - (useTopBarHeight() + CONTROL_GAP) / height;
   const [filter, setFilter] = useState<ShrineFilter>('all');
@@ -60,7 +68,7 @@ export function MapScreenLayout({ title, shrines, collapsedDetent, isGroupedByRe
           dimmed={false}
           dismissible={false}
           detents={[collapsedDetent, expandedDetent]}
-          initialDetentIndex={isFocused ? 0 : -1}
+          initialDetentIndex={hasBeenFocused ? 0 : -1}
           insetAdjustment="never"
           backgroundColor={palette.surface}
           cornerRadius={SHEET_CORNER_RADIUS}

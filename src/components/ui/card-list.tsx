@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { CardSegment } from './card';
 import { CONTENT_COLUMN_STYLE, useContentPadding } from './screen-layout';
 
@@ -39,6 +40,7 @@ function flattenGroup<Row extends ListRow>({ key, heading, rows }: CardGroup<Row
 export function CardList<Row extends ListRow>({ ref, ...props }: Props<Row>): ReactElement {
   const { groups, renderRow, header, emptyState, filterKey, hasTabBar, hasDividers } = props;
   const padding = useContentPadding({ hasTabBar });
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Item<Row>>>(null);
   const items = groups.flatMap(flattenGroup);
 
@@ -46,7 +48,7 @@ export function CardList<Row extends ListRow>({ ref, ...props }: Props<Row>): Re
   useImperativeHandle(ref, () => ({
     scrollToRow(rowId) {
       const index = items.findIndex((item) => item.key === rowId);
-      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
     },
   }));
 
