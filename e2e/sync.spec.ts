@@ -4,7 +4,19 @@ import sharp from 'sharp';
 import { SERVER_URL } from './support/addresses';
 import { getButton, getVisitedSwitch, openDevice, openDevicePair, SHRINE_PATH } from './support/devices';
 
+const PHOTO_WIDTH = 600;
+
 const getThumbnail = (page: Page) => getButton(page, '御朱印の写真、1枚目');
+
+async function addPhoto(page: Page) {
+  const buffer = await sharp({ create: { width: PHOTO_WIDTH, height: 800, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, '写真を選ぶ').click();
+  await (await fileChooser).setFiles({ name: 'seal.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(getThumbnail(page)).toBeVisible();
+}
 
 test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
 
@@ -39,23 +51,25 @@ test('an edit reaches a second device through the live connection', async ({ bro
   await expect(getVisitedSwitch(tablet)).toBeChecked();
 });
 
-test('a photo added offline appears on a second device, and its deletion follows', async ({ browser }) => {
+test('a photo added offline appears on a second device', async ({ browser }) => {
   const { phone, tablet } = await openDevicePair(browser);
-  const buffer = await sharp({ create: { width: 600, height: 800, channels: 3, background: 'red' } })
-    .jpeg()
-    .toBuffer();
   await phone.context().setOffline(true);
-  const fileChooser = phone.waitForEvent('filechooser');
-  await getButton(phone, '写真を選ぶ').click();
-  await (await fileChooser).setFiles({ name: 'seal.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(getThumbnail(phone)).toBeVisible();
+  await addPhoto(phone);
 
   await phone.context().setOffline(false);
-  await expect(getThumbnail(tablet).locator('img')).toHaveJSProperty('naturalWidth', 600);
+
+  await expect(getThumbnail(tablet).locator('img')).toHaveJSProperty('naturalWidth', PHOTO_WIDTH);
+});
+
+test("a photo's deletion reaches a second device", async ({ browser }) => {
+  const { phone, tablet } = await openDevicePair(browser);
+  await addPhoto(phone);
+  await getThumbnail(tablet).waitFor();
 
   await getThumbnail(phone).click();
   await getButton(phone, '写真を削除').click();
   await getButton(phone, '削除').click();
+
   await expect(getThumbnail(tablet)).toBeHidden();
 });
 
