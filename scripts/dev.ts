@@ -34,7 +34,7 @@ function checkServerHealth(): Promise<boolean> {
   );
 }
 
-async function startBoth(): Promise<void> {
+async function startServerAndApp(): Promise<void> {
   startChild('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev']);
   // A server that cannot start prints the reason and exits, and the app is then not started.
   while (!isStopping && !(await checkServerHealth())) await sleep(POLL_INTERVAL_MS);
@@ -54,4 +54,4 @@ async function startBoth(): Promise<void> {
 
 process.on('SIGINT', () => stopChildren(0));
 process.on('SIGTERM', () => stopChildren(0));
-void startBoth();
+void startServerAndApp();

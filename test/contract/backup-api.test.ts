@@ -48,9 +48,9 @@ describe.each([
     });
 
     test("another account's rows are not pulled", async () => {
-      await client.push({ records: [RECORD] });
+      await client.pushChanges({ records: [RECORD] });
 
-      expect((await (await createClient(backend)).pull()).records).toEqual([]);
+      expect((await (await createClient(backend)).pullChanges()).records).toEqual([]);
     });
 
     test('signing out revokes only that session', async () => {
@@ -58,8 +58,8 @@ describe.each([
 
       getValue(await client.signOut());
 
-      expect(await client.tryPull()).toEqual(createRefusal(401, 'invalidSession'));
-      expect((await otherDevice.tryPull()).failure).toBeUndefined();
+      expect(await client.tryPullChanges()).toEqual(createRefusal(401, 'invalidSession'));
+      expect((await otherDevice.tryPullChanges()).failure).toBeUndefined();
     });
 
     test('deleting the account revokes every session', async () => {
@@ -67,75 +67,82 @@ describe.each([
 
       getValue(await client.deleteAccount());
 
-      expect(await otherDevice.tryPull()).toEqual(createRefusal(401, 'invalidSession'));
+      expect(await otherDevice.tryPullChanges()).toEqual(createRefusal(401, 'invalidSession'));
     });
 
-    test('a deleted account returns empty, with a new backupId', async () => {
-      await client.push({ records: [RECORD] });
-      const { backupId } = await client.pull();
+    test('a deleted account returns empty', async () => {
+      await client.pushChanges({ records: [RECORD] });
       await client.deleteAccount();
 
-      const page = await (await createClient(backend, client.subject)).pull();
+      const page = await (await createClient(backend, client.subject)).pullChanges();
 
       expect(page.records).toEqual([]);
+    });
+
+    test('a deleted account returns with a new backupId', async () => {
+      const { backupId } = await client.pullChanges();
+      await client.deleteAccount();
+
+      const page = await (await createClient(backend, client.subject)).pullChanges();
+
       expect(page.backupId).not.toBe(backupId);
     });
   });
 
   describe('rows', () => {
     test.each(VALID_ROWS)('stores unchanged: $name', async ({ table, row }) => {
-      await client.push({ [table]: [row] });
+      await client.pushChanges({ [table]: [row] });
 
-      expect((await client.pull())[table]).toEqual([row]);
+      expect((await client.pullChanges())[table]).toEqual([row]);
     });
 
     test.each(INVALID_ROWS)('refuses: $name', async ({ table, row }) => {
-      expect(await client.tryPush({ [table]: [row] })).toEqual(createRefusal(422, 'invalidRequest'));
+      expect(await client.tryPushChanges({ [table]: [row] })).toEqual(createRefusal(422, 'invalidRequest'));
     });
 
     test.each(MERGES)('merges $table: $name', async ({ table, stored, incoming, expected }) => {
-      await client.push({ [table]: [stored] });
-      await client.push({ [table]: [incoming] });
+      await client.pushChanges({ [table]: [stored] });
+      await client.pushChanges({ [table]: [incoming] });
 
-      expect((await client.pull())[table]).toEqual([expected]);
+      expect((await client.pullChanges())[table]).toEqual([expected]);
     });
 
     test('a cursor selects only later changes', async () => {
-      await client.push({ records: [RECORD] });
-      const { cursor } = await client.pull();
-      await client.push({ visits: [VISIT] });
+      await client.pushChanges({ records: [RECORD] });
+      const { cursor } = await client.pullChanges();
+      await client.pushChanges({ visits: [VISIT] });
 
-      expect(await client.pull(cursor)).toMatchObject({ records: [], visits: [VISIT], hasMore: false });
+      expect(await client.pullChanges(cursor)).toMatchObject({ records: [], visits: [VISIT], hasMore: false });
     });
 
     test('a repeated push does not move the cursor', async () => {
-      await client.push({ records: [RECORD] });
-      const { cursor } = await client.pull();
-      await client.push({ records: [RECORD] });
+      await client.pushChanges({ records: [RECORD] });
+      const { cursor } = await client.pullChanges();
+      await client.pushChanges({ records: [RECORD] });
 
-      expect((await client.pull(cursor)).cursor).toBe(cursor);
+      expect((await client.pullChanges(cursor)).cursor).toBe(cursor);
     });
 
     test('a push that loses makes its sender pull the winner', async () => {
-      await client.push({ visits: [VISIT] });
-      const { cursor } = await client.pull();
-      await client.push({ visits: [{ ...VISIT, note: '同時の編集' }] });
+      await client.pushChanges({ visits: [VISIT] });
+      const { cursor } = await client.pullChanges();
+      await client.pushChanges({ visits: [{ ...VISIT, note: '同時の編集' }] });
 
-      expect((await client.pull(cursor)).visits).toEqual([VISIT]);
+      expect((await client.pullChanges(cursor)).visits).toEqual([VISIT]);
     });
 
     test('a pull of more than 2,000 rows has a second page', async () => {
-      for (const index of createRange(0, 5)) await client.push({ visits: createVisits(index * 500, 500) });
+      for (const index of createRange(0, 5)) await client.pushChanges({ visits: createVisits(index * 500, 500) });
 
-      const firstPage = await client.pull();
-      const secondPage = await client.pull(firstPage.cursor);
+      const firstPage = await client.pullChanges();
+      const secondPage = await client.pullChanges(firstPage.cursor);
 
       expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
       expect([...firstPage.visits, ...secondPage.visits]).toEqual(createVisits(0, 2_500));
     });
 
     test('a push of 501 rows is refused', async () => {
-      const outcome = await client.tryPush({ records: [RECORD], visits: createVisits(0, 500) });
+      const outcome = await client.tryPushChanges({ records: [RECORD], visits: createVisits(0, 500) });
 
       expect(outcome).toEqual(createRefusal(422, 'invalidRequest'));
     });
@@ -144,73 +151,76 @@ describe.each([
       ['records', 'recordLimitExceeded', (index: number) => ({ ...RECORD, shrineId: `shrine-${index}` })],
       ['photos', 'photoLimitExceeded', (index: number) => ({ ...PHOTO, id: createSampleUuid(index) })],
     ])('a push past 1,000 %s is refused as a whole', async (table, code, createRow) => {
-      for (const start of [0, 500]) await client.push({ [table]: createRange(start, 500).map<object>(createRow) });
+      for (const start of [0, 500])
+        await client.pushChanges({ [table]: createRange(start, 500).map<object>(createRow) });
 
-      expect(await client.tryPush({ visits: [VISIT], [table]: [createRow(1_000)] })).toEqual(createRefusal(409, code));
-      expect((await client.pull()).visits).toEqual([]);
+      expect(await client.tryPushChanges({ visits: [VISIT], [table]: [createRow(1_000)] })).toEqual(
+        createRefusal(409, code),
+      );
+      expect((await client.pullChanges()).visits).toEqual([]);
     });
   });
 
   describe('photo files', () => {
-    beforeEach(() => client.push({ photos: [PHOTO] }));
+    beforeEach(() => client.pushChanges({ photos: [PHOTO] }));
 
     test('an uploaded file is downloaded unchanged', async () => {
       const jpeg = await createJpeg();
-      getValue(await client.upload(PHOTO.id, jpeg));
+      getValue(await client.uploadPhoto(PHOTO.id, jpeg));
 
-      expect([...getValue(await client.download(PHOTO.id))]).toEqual([...jpeg]);
+      expect([...getValue(await client.downloadPhoto(PHOTO.id))]).toEqual([...jpeg]);
     });
 
     test('a file that has not been uploaded is 404', async () => {
-      expect(await client.download(PHOTO.id)).toEqual(createRefusal(404));
+      expect(await client.downloadPhoto(PHOTO.id)).toEqual(createRefusal(404));
     });
 
     test('an upload announces its row again', async () => {
-      const { cursor } = await client.pull();
-      await client.upload(PHOTO.id, await createJpeg());
+      const { cursor } = await client.pullChanges();
+      await client.uploadPhoto(PHOTO.id, await createJpeg());
 
-      expect((await client.pull(cursor)).photos).toEqual([PHOTO]);
+      expect((await client.pullChanges(cursor)).photos).toEqual([PHOTO]);
     });
 
     test('a tombstone removes the file', async () => {
-      await client.upload(PHOTO.id, await createJpeg());
-      await client.push({ photos: [{ ...PHOTO, deleted: true }] });
+      await client.uploadPhoto(PHOTO.id, await createJpeg());
+      await client.pushChanges({ photos: [{ ...PHOTO, deleted: true }] });
 
-      expect(await client.download(PHOTO.id)).toEqual(createRefusal(404));
+      expect(await client.downloadPhoto(PHOTO.id)).toEqual(createRefusal(404));
     });
 
     test("another account's photo id is 404", async () => {
-      await client.upload(PHOTO.id, await createJpeg());
+      await client.uploadPhoto(PHOTO.id, await createJpeg());
       const otherAccount = await createClient(backend);
 
-      expect(await otherAccount.download(PHOTO.id)).toEqual(createRefusal(404));
-      expect(await otherAccount.upload(PHOTO.id, await createJpeg())).toEqual(createRefusal(404, 'photoNotFound'));
+      expect(await otherAccount.downloadPhoto(PHOTO.id)).toEqual(createRefusal(404));
+      expect(await otherAccount.uploadPhoto(PHOTO.id, await createJpeg())).toEqual(createRefusal(404, 'photoNotFound'));
     });
 
     test('a file that is no JPEG is refused', async () => {
-      expect(await client.upload(PHOTO.id, Buffer.from('GIF89a'))).toEqual(createRefusal(415, 'invalidPhoto'));
+      expect(await client.uploadPhoto(PHOTO.id, Buffer.from('GIF89a'))).toEqual(createRefusal(415, 'invalidPhoto'));
     });
 
     test('a file over 5 MB is refused', async () => {
       const bytes = Buffer.concat([await createJpeg()], MAX_PHOTO_BYTES + 1);
 
-      expect(await client.upload(PHOTO.id, bytes)).toEqual(createRefusal(413, 'bodyTooLarge'));
+      expect(await client.uploadPhoto(PHOTO.id, bytes)).toEqual(createRefusal(413, 'bodyTooLarge'));
     });
   });
 
   describe('the live connection', () => {
     test('announces a change after connecting and after a push', async () => {
-      const connection = client.connect();
+      const connection = client.openConnection();
       expect(await connection.readEvent()).toBe('change');
 
-      await client.push({ records: [RECORD] });
+      await client.pushChanges({ records: [RECORD] });
 
       expect(await connection.readEvent()).toBe('change');
       connection.close();
     });
 
     test('closes when its session is revoked', async () => {
-      const connection = client.connect();
+      const connection = client.openConnection();
       await connection.readEvent();
 
       await client.signOut();

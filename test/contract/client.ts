@@ -17,23 +17,23 @@ export async function createClient(backend: Backend, subject: string = randomUUI
   const { sessionToken, accountId } = getValue(
     await api.createSession({ provider: identity.provider, idToken, nonce }),
   );
-  const tryPush = (rows: Partial<RowBatch>) => api.pushChanges(sessionToken, { ...EMPTY_BATCH, ...rows });
-  const tryPull = (cursor?: string) => api.pullChanges(sessionToken, cursor);
+  const tryPushChanges = (rows: Partial<RowBatch>) => api.pushChanges(sessionToken, { ...EMPTY_BATCH, ...rows });
+  const tryPullChanges = (cursor?: string) => api.pullChanges(sessionToken, cursor);
 
   return {
     subject,
     accountId,
-    tryPush,
-    tryPull,
-    push: async (rows: Partial<RowBatch>) => getValue(await tryPush(rows)),
-    pull: async (cursor?: string) => getValue(await tryPull(cursor)),
-    upload: (photoId: string, bytes: Uint8Array) =>
+    tryPushChanges,
+    tryPullChanges,
+    pushChanges: async (rows: Partial<RowBatch>) => getValue(await tryPushChanges(rows)),
+    pullChanges: async (cursor?: string) => getValue(await tryPullChanges(cursor)),
+    uploadPhoto: (photoId: string, bytes: Uint8Array) =>
       api.uploadPhoto(sessionToken, photoId, `data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`),
-    download: (photoId: string) => api.downloadPhoto(sessionToken, photoId),
+    downloadPhoto: (photoId: string) => api.downloadPhoto(sessionToken, photoId),
     signOut: () => api.deleteSession(sessionToken),
     deleteAccount: () => api.deleteAccount(sessionToken),
     /** Opens a live connection. `readEvent` resolves to `change` or to the reason of the close. */
-    connect() {
+    openConnection() {
       const emitter = new EventEmitter();
       const events = on(emitter, 'event');
       const close = openLiveConnection(sessionToken, {

@@ -109,16 +109,29 @@ describe('signing out', () => {
 });
 
 describe('deleting the backup', () => {
-  test('signs every device out and keeps its records', async () => {
-    const { phone, tablet, server } = await createSyncedPair();
-
-    await phone.getSyncState().deleteBackup();
+  async function createPairWithDeletedBackup() {
+    const pair = await createSyncedPair();
+    await pair.phone.getSyncState().deleteBackup();
     await advanceTimers();
+    return pair;
+  }
+
+  test('removes the account from the server', async () => {
+    const { server } = await createPairWithDeletedBackup();
 
     expect(server.accounts.size).toBe(0);
-    for (const device of [phone, tablet]) {
-      expect([device.getSyncState().status, device.getRecord().seal]).toEqual(['noAccount', true]);
-    }
+  });
+
+  test('signs every device out', async () => {
+    const { phone, tablet } = await createPairWithDeletedBackup();
+
+    expect([phone.getSyncState().status, tablet.getSyncState().status]).toEqual(['noAccount', 'noAccount']);
+  });
+
+  test("keeps every device's records", async () => {
+    const { phone, tablet } = await createPairWithDeletedBackup();
+
+    expect([phone.getRecord().seal, tablet.getRecord().seal]).toEqual([true, true]);
   });
 
   test('counts every row as pending again', async () => {

@@ -89,7 +89,7 @@ async function createSimulation() {
   }
 
   /** Ends every fault, and signs in again where a restore has revoked the session. */
-  async function recover() {
+  async function recoverDevices() {
     for (const device of devices) {
       device.transport.fault = {};
       device.network.setOnline(true);
@@ -101,7 +101,7 @@ async function createSimulation() {
     }
   }
 
-  return { devices, edits, addedPhotoIds, runAction, recover };
+  return { devices, edits, addedPhotoIds, runAction, recoverDevices };
 }
 
 function expectLatestFlags(device: Device, edits: Partial<RowBatch>[], shrineId: string) {
@@ -127,10 +127,10 @@ function expectLatestVisit(device: Device, edits: Partial<RowBatch>[], visitId: 
 test('three devices converge, and only a later edit of the same flag or visit replaces an edit', async () => {
   const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 80, size: 'max' }), async (steps) => {
     jest.useFakeTimers({ now: new Date('2027-01-11T00:00:00.000Z') });
-    const { devices, edits, addedPhotoIds, runAction, recover } = await createSimulation();
+    const { devices, edits, addedPhotoIds, runAction, recoverDevices } = await createSimulation();
 
     for (const { deviceIndex, action } of steps) await runAction(devices[deviceIndex], action);
-    await recover();
+    await recoverDevices();
 
     const deletedPhotoIds = edits.flatMap(({ photos = [] }) => photos.map((photo) => photo.id));
     const livePhotoIds = [...addedPhotoIds].filter((photoId) => !deletedPhotoIds.includes(photoId));

@@ -16,28 +16,28 @@ function startWithFakeConnections() {
       return jest.fn();
     },
   });
-  const interrupt = () => listeners.at(-1)?.onClose('interrupted');
-  return { listeners, onInvalidSession, stop, interrupt };
+  const interruptConnection = () => listeners.at(-1)?.onClose('interrupted');
+  return { listeners, onInvalidSession, stop, interruptConnection };
 }
 
 test('an interrupted connection is opened again', () => {
-  const { listeners, interrupt } = startWithFakeConnections();
+  const { listeners, interruptConnection } = startWithFakeConnections();
 
-  interrupt();
+  interruptConnection();
   jest.advanceTimersByTime(INITIAL_RETRY_DELAY_MS);
 
   expect(listeners).toHaveLength(2);
 });
 
 test('a message resets the backoff', () => {
-  const { listeners, interrupt } = startWithFakeConnections();
+  const { listeners, interruptConnection } = startWithFakeConnections();
   for (let count = 0; count < 5; count += 1) {
-    interrupt();
+    interruptConnection();
     jest.advanceTimersByTime(MAX_RETRY_DELAY_MS);
   }
 
   listeners.at(-1)?.onChange();
-  interrupt();
+  interruptConnection();
   jest.advanceTimersByTime(INITIAL_RETRY_DELAY_MS);
 
   expect(listeners).toHaveLength(7);
@@ -54,8 +54,8 @@ test('an invalid session is reported and not retried', () => {
 });
 
 test('stopping cancels a scheduled reconnection', () => {
-  const { listeners, interrupt, stop } = startWithFakeConnections();
-  interrupt();
+  const { listeners, interruptConnection, stop } = startWithFakeConnections();
+  interruptConnection();
 
   stop();
   jest.advanceTimersByTime(MAX_RETRY_DELAY_MS);

@@ -4,17 +4,29 @@ import { advanceTimers, createDevicePair, createSignedInDevice, SHRINE_ID } from
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a full device reports the failure, and downloads the file once it has space', async () => {
-  const { phone, tablet } = await createDevicePair();
-  tablet.photoFiles.isFull = true;
-  const photoId = await phone.addPhoto();
-  await advanceTimers();
-  expect(tablet.getSyncState()).toMatchObject({ status: 'error', failure: { cause: 'write' } });
+describe('a full device', () => {
+  async function sendPhotoToFullTablet() {
+    const { phone, tablet } = await createDevicePair();
+    tablet.photoFiles.isFull = true;
+    const photoId = await phone.addPhoto();
+    await advanceTimers();
+    return { tablet, photoId };
+  }
 
-  tablet.photoFiles.isFull = false;
-  await advanceTimers(MAX_RETRY_DELAY_MS);
+  test('reports the failure', async () => {
+    const { tablet } = await sendPhotoToFullTablet();
 
-  expect(tablet.photoFiles.files.has(photoId)).toBe(true);
+    expect(tablet.getSyncState()).toMatchObject({ status: 'error', failure: { cause: 'write' } });
+  });
+
+  test('downloads the file once it has space', async () => {
+    const { tablet, photoId } = await sendPhotoToFullTablet();
+
+    tablet.photoFiles.isFull = false;
+    await advanceTimers(MAX_RETRY_DELAY_MS);
+
+    expect(tablet.photoFiles.files.has(photoId)).toBe(true);
+  });
 });
 
 test('a full server disk is reported, and the file stays queued', async () => {
@@ -27,16 +39,32 @@ test('a full server disk is reported, and the file stays queued', async () => {
   expect(device.getSyncState()).toMatchObject({ status: 'error', pendingChanges: 1, failure: { code: 'storageFull' } });
 });
 
-test('at the photo limit the record still syncs and no file is sent', async () => {
-  const { phone, tablet, server } = await createDevicePair();
-  server.limits.photos = 0;
+describe('at the photo limit', () => {
+  async function addPhotoPastLimit() {
+    const pair = await createDevicePair();
+    pair.server.limits.photos = 0;
+    await pair.phone.addPhoto();
+    await advanceTimers(INITIAL_RETRY_DELAY_MS);
+    return pair;
+  }
 
-  await phone.addPhoto();
-  await advanceTimers(INITIAL_RETRY_DELAY_MS);
+  test('the photo is reported as pending, with the limit as the cause', async () => {
+    const { phone } = await addPhotoPastLimit();
 
-  expect(phone.getSyncState()).toMatchObject({ pendingChanges: 1, failure: { code: 'photoLimitExceeded' } });
-  expect(phone.countRequests('uploadPhoto')).toBe(0);
-  expect(tablet.getRecord().seal).toBe(true);
+    expect(phone.getSyncState()).toMatchObject({ pendingChanges: 1, failure: { code: 'photoLimitExceeded' } });
+  });
+
+  test('no file is sent', async () => {
+    const { phone } = await addPhotoPastLimit();
+
+    expect(phone.countRequests('uploadPhoto')).toBe(0);
+  });
+
+  test('the record still syncs', async () => {
+    const { tablet } = await addPhotoPastLimit();
+
+    expect(tablet.getRecord().seal).toBe(true);
+  });
 });
 
 describe.each([
@@ -51,10 +79,15 @@ describe.each([
     return { ...pair, photoId };
   }
 
-  test('is reported with its shrine and sent only once', async () => {
+  test('is reported with its shrine', async () => {
     const { phone } = await addInvalidPhoto();
 
     expect(phone.getSyncState().failure).toEqual({ cause: 'invalidPhoto', shrineId: SHRINE_ID });
+  });
+
+  test('is sent only once', async () => {
+    const { phone } = await addInvalidPhoto();
+
     expect(phone.countRequests('uploadPhoto')).toBe(1);
   });
 

@@ -100,17 +100,28 @@ test('an upload that is interrupted by a restart is sent again', async () => {
   expect(tablet.photoFiles.files.has(photoId)).toBe(true);
 });
 
-test('a file that has not been uploaded yet is no error, and is not requested on each sync', async () => {
-  const { phone, tablet } = await createDevicePair();
-  phone.transport.fault = { endpoint: 'uploadPhoto', fail: 'request' };
-  await phone.addPhoto();
-  await advanceTimers();
+describe('a file that has not been uploaded yet', () => {
+  async function syncTabletBeforeUpload() {
+    const { phone, tablet } = await createDevicePair();
+    phone.transport.fault = { endpoint: 'uploadPhoto', fail: 'request' };
+    await phone.addPhoto();
+    await advanceTimers();
+    tablet.getSyncState().syncNow();
+    await advanceTimers();
+    return tablet;
+  }
 
-  tablet.getSyncState().syncNow();
-  await advanceTimers();
+  test('is no error', async () => {
+    const tablet = await syncTabletBeforeUpload();
 
-  expect(tablet.getSyncState().status).toBe('idle');
-  expect(tablet.countRequests('downloadPhoto')).toBe(1);
+    expect(tablet.getSyncState().status).toBe('idle');
+  });
+
+  test('is not requested on each sync', async () => {
+    const tablet = await syncTabletBeforeUpload();
+
+    expect(tablet.countRequests('downloadPhoto')).toBe(1);
+  });
 });
 
 test('a file that arrives while its 404 is in flight is fetched', async () => {

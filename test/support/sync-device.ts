@@ -6,9 +6,10 @@ import { deleteVisit, saveVisit, type VisitInput } from '@/lib/notebook/visit-ed
 import { addPhotos, deletePhoto } from '@/lib/photo/photo-edits';
 import { createNotebookStore } from '@/store/notebook-store';
 import { createPhotoFileStore } from '@/store/photo-file-store';
-import { createSyncStore, type SyncStatus } from '@/store/sync/sync-store';
+import { createSyncStore } from '@/store/sync/sync-store';
 import { createFakeBackupServices } from '../../dev/backup/fake-backup';
 import { createFakeServer } from '../../dev/backup/fake-server';
+import type { Endpoint } from '../../dev/backup/fake-transport';
 import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createFakeNetwork } from '../../dev/fakes/network';
 import { createFakePhotoFiles } from '../../dev/fakes/photo-files';
@@ -27,14 +28,12 @@ export function createDevice(server = createFakeServer(), notebook?: Notebook) {
   const storage = createFakeStorage(notebook);
   const photoFiles = createFakePhotoFiles();
   const backup = createFakeBackupServices({ network, server });
-  const statuses: SyncStatus[] = [];
 
   function launchApp() {
     const notebookStore = createNotebookStore(storage);
     const photoFileStore = createPhotoFileStore(photoFiles, notebookStore);
     const services = { backup, storage, network, lifecycle };
     const syncStore = createSyncStore({ services, notebookStore, photoFileStore });
-    syncStore.subscribe(({ status }, previous) => status !== previous.status && statuses.push(status));
     return { notebookStore, photoFileStore, syncStore, stop: syncStore.getState().start() };
   }
   let app = launchApp();
@@ -55,14 +54,16 @@ export function createDevice(server = createFakeServer(), notebook?: Notebook) {
     photoFiles,
     backup,
     transport: backup.transport,
-    /** Each status that the device has entered, in order. */
-    statuses,
     clockSkewMs: 0,
     getNotebook,
     getNotebookState: () => app.notebookStore.getState(),
     getRecord: (shrineId = SHRINE_ID) => getRecord(getNotebook(), shrineId),
     getSyncState: () => app.syncStore.getState(),
-    countRequests: (endpoint: string) => backup.transport.requests.filter((name) => name === endpoint).length,
+    countRequests(endpoint: Endpoint) {
+      // Tests are not type-checked, and an unknown endpoint would have a count of 0.
+      expect(Object.keys(backup.transport.api)).toContain(endpoint);
+      return backup.transport.requests.filter((name) => name === endpoint).length;
+    },
     restart() {
       app.stop();
       app = launchApp();
@@ -94,7 +95,6 @@ export type Device = ReturnType<typeof createDevice>;
 export async function createSignedInDevice(server = createFakeServer(), notebook?: Notebook) {
   const device = createDevice(server, notebook);
   await device.signIn();
-  device.statuses.length = 0;
   device.transport.requests.length = 0;
   return device;
 }
