@@ -145,13 +145,21 @@ describe('the backup screen', () => {
     expect(services.files.sharedFiles).toEqual([]);
   });
 
+  const renderWithUnsentChange = () =>
+    renderApp('/backup', { notebook: { ...NOTEBOOK, backup: { accountId: 'pilgrim', backupId: 'backup' } } });
+
   test('warns about unsent changes before erasing', async () => {
-    const { press, answerDialog, getStoredNotebook } = await renderApp('/backup', {
-      notebook: { ...NOTEBOOK, backup: { accountId: 'pilgrim', backupId: 'backup' } },
-    });
+    const { press } = await renderWithUnsentChange();
 
     await press('button', ERASE_LABEL);
+
     expect(await screen.findByText(/未送信の変更1件は元に戻せません/)).toBeOnTheScreen();
+  });
+
+  test('erasing empties the stored notebook', async () => {
+    const { press, answerDialog, getStoredNotebook } = await renderWithUnsentChange();
+
+    await press('button', ERASE_LABEL);
     await answerDialog('消す');
 
     expect(getStoredNotebook()).toEqual(EMPTY_NOTEBOOK);

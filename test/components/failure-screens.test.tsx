@@ -79,7 +79,7 @@ describe('a render error', () => {
     const app = await renderApp('/shrines/izumo-izumo', { services: { ...createTestServices(), DatePicker } });
     await app.press('button', '参拝日を追加');
     await screen.findByText('画面を表示できませんでした');
-    return { ...app, DatePicker };
+    return app;
   }
 
   afterEach(() => jest.restoreAllMocks());
@@ -90,12 +90,12 @@ describe('a render error', () => {
     expect(services.eventCollector.batches.flat()).toContainEqual(expect.objectContaining({ kind: 'crash', count: 1 }));
   });
 
-  test('can be retried', async () => {
-    const { press, DatePicker } = await crashVisitEditor();
-    DatePicker.mockReturnValue(null as never);
+  test('a retry restarts at 探す', async () => {
+    const { press } = await crashVisitEditor();
 
     await press('button', 'もう一度試す');
 
+    expect(screen.getByRole('heading', { name: '諸国一の宮' })).toBeOnTheScreen();
     expect(screen.queryByText('画面を表示できませんでした')).not.toBeOnTheScreen();
   });
 });

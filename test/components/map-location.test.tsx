@@ -28,7 +28,15 @@ test.each(['/regions/kanto', '/map', '/settings'])('opening %s does not ask for 
   expect(services.location.state.permission).toBe('undetermined');
 });
 
-test('the locate button asks for permission and centres the map on the dot', async () => {
+test('the locate button asks for permission', async () => {
+  const { press, services } = await renderApp('/regions/kinki');
+
+  await press('button', LOCATE_LABEL);
+
+  expect(services.location.state.permission).toBe('granted');
+});
+
+test('the locate button centres the map on the dot', async () => {
   const { press } = await renderApp('/regions/kinki');
 
   await press('button', LOCATE_LABEL);

@@ -116,6 +116,7 @@ describe('after marking a shrine visited', () => {
 
   test('a shrine of the same name is unchanged', async () => {
     await markVisitedFromMap('/regions/chugoku', '地図のピン：住吉神社（未参拝）');
+    expect(listPinIds()).toContain('pin-nagato-sumiyoshi-visited-large');
 
     await act(() => router.push('/regions/kyushu'));
 

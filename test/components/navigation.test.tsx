@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { openShrine } from '@/components/shrine/open-shrine';
 import { createInProgressNotebook, createSampleUuid } from '../../dev/sample-notebooks';
 import { createPhotoNotebook } from '../fixtures/photo-notebook';
 import { renderApp } from '../support/render-app';
@@ -34,6 +35,15 @@ test.each([
   await goBack();
 
   expect(screen).toHavePathname(url);
+});
+
+test('opening a shrine twice in a row mounts one screen', async () => {
+  await renderApp('/');
+
+  await act(() => openShrine('ezo-hokkaido'));
+  await act(() => openShrine('ezo-hokkaido'));
+
+  expect(screen.getAllByRole('switch', { name: '御朱印', includeHiddenElements: true })).toHaveLength(1);
 });
 
 describe('a link to the shrine of the previous screen goes back', () => {

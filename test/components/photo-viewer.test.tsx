@@ -39,12 +39,19 @@ describe('paging', () => {
   test.each([
     ['次の写真', '波上宮', '3 / 3'],
     ['前の写真', '北海道神宮', '1 / 3'],
-  ])('%s moves to %s, and is disabled at the end', async (buttonName, shrineName, counter) => {
+  ])('%s moves to %s', async (buttonName, shrineName, counter) => {
     const { press } = await renderViewer();
 
     await press('button', buttonName);
 
     expectCurrentPhoto(shrineName, counter);
+  });
+
+  test.each(['次の写真', '前の写真'])('%s is disabled at the end', async (buttonName) => {
+    const { press } = await renderViewer();
+
+    await press('button', buttonName);
+
     expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
   });
 

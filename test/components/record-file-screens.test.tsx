@@ -4,21 +4,27 @@ import type { PickedFile } from '@/services/files';
 import { createInProgressNotebook } from '../../dev/sample-notebooks';
 import { createPickedFile } from '../fakes/files';
 import sampleExport from '../fixtures/export-schema-1.json';
+import { formatExport } from '../support/record-file';
 import { renderApp } from '../support/render-app';
 
 const SAMPLE_TEXT = JSON.stringify(sampleExport);
 
-const createExportFile = (overrides: object) => createPickedFile(JSON.stringify({ ...sampleExport, ...overrides }));
+const createExportFile = (overrides: object) => createPickedFile(formatExport(overrides));
 
 describe('export', () => {
   const renderExportScreen = () => renderApp('/export', { notebook: createInProgressNotebook() });
 
-  test('shows the counts, and that photos are not included', async () => {
+  test('shows the counts', async () => {
     await renderExportScreen();
 
     expect(await screen.findByLabelText('参拝済み 38社')).toBeOnTheScreen();
     expect(screen.getByLabelText('参拝日とメモ 7件')).toBeOnTheScreen();
-    expect(screen.getByText('御朱印の写真は含まれません')).toBeOnTheScreen();
+  });
+
+  test('says that photos are not included', async () => {
+    await renderExportScreen();
+
+    expect(await screen.findByText('御朱印の写真は含まれません')).toBeOnTheScreen();
   });
 
   test.each([
@@ -50,18 +56,25 @@ describe('export', () => {
 });
 
 describe('import', () => {
-  async function chooseFile(file: PickedFile | undefined) {
+  async function chooseFile(file: PickedFile) {
     const app = await renderApp('/import');
     app.services.files.pickedFile = file;
     await app.press('button', 'ファイルを選ぶ');
     return app;
   }
 
-  test('the preview shows what will be added and saves nothing', async () => {
-    const { getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+  test('the preview shows what will be added', async () => {
+    await chooseFile(createPickedFile(SAMPLE_TEXT));
 
     expect(await screen.findByLabelText('参拝済み 2社')).toBeOnTheScreen();
     expect(screen.getByLabelText('鹿島神宮、常陸国・茨城県・参拝日2件、参拝済み、御朱印')).toBeOnTheScreen();
+  });
+
+  test('the preview saves nothing', async () => {
+    const { getStoredNotebook } = await chooseFile(createPickedFile(SAMPLE_TEXT));
+
+    await screen.findByRole('button', { name: 'この内容を読み込む' });
+
     expect(getStoredNotebook().records.size).toBe(0);
   });
 
@@ -136,8 +149,12 @@ describe('import', () => {
   });
 
   test('cancelling the picker leaves the button enabled', async () => {
-    await chooseFile(undefined);
+    const { press, services } = await renderApp('/import');
+    const pickFile = jest.spyOn(services.files, 'pickFile').mockResolvedValue(undefined);
 
+    await press('button', 'ファイルを選ぶ');
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
     expect(screen.getByRole('button', { name: 'ファイルを選ぶ' })).toBeEnabled();
   });
 

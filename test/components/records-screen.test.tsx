@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
-import {
-  createCompleteNotebook,
-  createInProgressNotebook,
-  createSampleRecord,
-  createSampleUuid,
-} from '../../dev/sample-notebooks';
+import { createCompleteNotebook, createInProgressNotebook, createSampleRecord } from '../../dev/sample-notebooks';
+import { createPhotoNotebook } from '../fixtures/photo-notebook';
 import { renderApp } from '../support/render-app';
 
 const renderInProgress = (url = '/records') => renderApp(url, { notebook: createInProgressNotebook() });
@@ -53,15 +49,7 @@ test('the seal book marks only a completed region', async () => {
 });
 
 test("the seal book shows a shrine's photo in place of its seal", async () => {
-  const timestamp = '2027-01-01T00:00:00.000Z';
-  const photo = {
-    id: createSampleUuid(1),
-    shrineId: 'ezo-hokkaido',
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    deleted: false,
-  };
-  const { press } = await renderApp('/records', { notebook: putRows(createHokkaidoNotebook(), { photos: [photo] }) });
+  const { press } = await renderApp('/records', { notebook: createPhotoNotebook(['ezo-hokkaido']) });
 
   await press('tab', '御朱印帳');
 

@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { openShrine } from '@/components/shrine/open-shrine';
 import { renderApp } from '../support/render-app';
 
 test('an unvisited tab is mounted before its first tap', async () => {
@@ -29,13 +28,4 @@ test('a deep link mounts one tab navigator', async () => {
   await renderApp('/search');
 
   expect(await screen.findAllByLabelText('設定', { includeHiddenElements: true })).toHaveLength(1);
-});
-
-test('opening a shrine twice in a row mounts one screen', async () => {
-  await renderApp('/');
-
-  await act(() => openShrine('ezo-hokkaido'));
-  await act(() => openShrine('ezo-hokkaido'));
-
-  expect(screen.getAllByRole('switch', { name: '御朱印', includeHiddenElements: true })).toHaveLength(1);
 });

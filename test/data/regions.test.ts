@@ -1,5 +1,6 @@
 import { REGIONS } from '@/lib/catalog/catalog';
 import type { Region } from '@/lib/catalog/catalog-types';
+import { findDuplicates } from './catalog-helpers';
 
 function listTileCells({ tileRow, tileCol, tileRowSpan, tileColSpan }: Region) {
   return Array.from(
@@ -13,11 +14,9 @@ test('lists nine regions sorted by order', () => {
 });
 
 test('region ids are unique', () => {
-  expect(new Set(REGIONS.map((region) => region.id)).size).toBe(REGIONS.length);
+  expect(findDuplicates(REGIONS.map((region) => region.id))).toEqual([]);
 });
 
 test('region tiles do not overlap', () => {
-  const cells = REGIONS.flatMap(listTileCells);
-
-  expect(new Set(cells).size).toBe(cells.length);
+  expect(findDuplicates(REGIONS.flatMap(listTileCells))).toEqual([]);
 });

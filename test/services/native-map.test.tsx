@@ -47,8 +47,8 @@ async function renderMap(overrides: Partial<TileMapProps> = {}) {
     ...overrides,
   };
   await render(<NativeTileMap {...props} />);
-  const update = (changes: Partial<TileMapProps>) => screen.rerender(<NativeTileMap {...props} {...changes} />);
-  return { props, update };
+  const updateProps = (changes: Partial<TileMapProps>) => screen.rerender(<NativeTileMap {...props} {...changes} />);
+  return { props, updateProps };
 }
 
 const getMap = () => screen.getByTestId('map', { includeHiddenElements: true });
@@ -131,10 +131,10 @@ test('the child view of a small pin on iOS is as large as a touch target', async
 });
 
 test('a change of state replaces the marker', async () => {
-  const { update } = await renderMap();
+  const { updateProps } = await renderMap();
   const previousMarker = getMarker();
 
-  await update({ pins: [{ ...PIN, kind: 'visited' }] });
+  await updateProps({ pins: [{ ...PIN, kind: 'visited' }] });
 
   expect(getMarker() === previousMarker).toBe(false);
 });
@@ -157,10 +157,10 @@ test.each([
 });
 
 test('a change of theme recreates the map only on Android', async () => {
-  const { update } = await renderMap();
+  const { updateProps } = await renderMap();
   const previousMap = getMap();
 
-  await update({ colorScheme: 'dark' });
+  await updateProps({ colorScheme: 'dark' });
 
   expect(getMap()).toHaveProp('userInterfaceStyle', 'dark');
   expect(getMap() !== previousMap).toBe(isAndroid);

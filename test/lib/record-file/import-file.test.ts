@@ -4,6 +4,7 @@ import { isShrineRecord, isVisit } from '@/lib/notebook/row-validation';
 import { IMPORT_SIZE_LIMIT_BYTES, parseImportText, readImportFile } from '@/lib/record-file/import-file';
 import { buildImportChanges } from '@/lib/record-file/import-merge';
 import sampleExport from '../../fixtures/export-schema-1.json';
+import { formatExport } from '../../support/record-file';
 
 const NOW_MS = Date.parse('2027-01-11T03:00:00.000Z');
 const SAMPLE_TEXT = JSON.stringify(sampleExport, undefined, 2);
@@ -11,7 +12,6 @@ const SAMPLE_RESULT = { rows: { records: sampleExport.records, visits: sampleExp
 const [sampleRecord] = sampleExport.records;
 const [sampleVisit] = sampleExport.visits;
 
-const formatExport = (overrides: object) => JSON.stringify({ ...sampleExport, ...overrides });
 const parseVisit = (overrides: object) =>
   parseImportText(formatExport({ records: [], visits: [{ ...sampleVisit, ...overrides }] }), NOW_MS);
 const createVisitResult = (overrides: object) => ({

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
-import { createBlankRecord, setFlags } from '@/lib/notebook/flags';
 import { EMPTY_NOTEBOOK, getLiveRows, getRecord, putRows, type Notebook } from '@/lib/notebook/notebook';
 import { FLAGS, type Flags, type ShrineRecord, type Visit } from '@/lib/notebook/rows';
 import { selectExportedRows, type ExportedRows } from '@/lib/record-file/export-file';
 import { buildImportChanges } from '@/lib/record-file/import-merge';
 import { createSampleVisit } from '../../../dev/sample-notebooks';
+import { createLocalRecord, SHRINE_ID } from '../../support/record-file';
 import { notebookArbitrary } from '../notebook/notebook-arbitrary';
 
-const SHRINE_ID = 'hitachi-kashima';
 const EARLIER = '2026-03-01T00:00:00.000Z';
 const LATER = '2026-06-01T00:00:00.000Z';
 const LATER_PLUS_1_MS = '2026-06-01T00:00:00.001Z';
@@ -15,9 +14,6 @@ const SAMPLE_VISIT = createSampleVisit({ shrineId: SHRINE_ID, date: '2019-05' })
 
 const importRows = (notebook: Notebook, rows: Partial<ExportedRows>) =>
   putRows(notebook, buildImportChanges(notebook, { records: [], visits: [], ...rows }));
-
-const createLocalRecord = (flags: Partial<Flags>, updatedAt: string) =>
-  setFlags(createBlankRecord(SHRINE_ID), flags, Date.parse(updatedAt));
 
 function importFlags(local: ShrineRecord | undefined, flags: Partial<Flags>, updatedAt: string) {
   const notebook = putRows(EMPTY_NOTEBOOK, { records: local && [local] });
@@ -31,7 +27,7 @@ function importVisit(local: Partial<Visit>, imported: Partial<Visit>) {
 }
 
 describe('flags', () => {
-  test("only the flags that are on are stamped, with the file's updatedAt", () => {
+  test("only the flags that are on are timestamped, with the file's updatedAt", () => {
     expect(importFlags(undefined, { wanted: true }, EARLIER)).toMatchObject({
       updatedAt: EARLIER,
       flagUpdatedAt: { visited: null, seal: null, wanted: EARLIER },
@@ -48,13 +44,13 @@ describe('flags', () => {
     expect(importFlags(local, { visited: true }, LATER)).toMatchObject({ visited: true, wanted: true });
   });
 
-  test('a flag that overrides a later local edit is stamped 1 ms after that edit', () => {
+  test('a flag that overrides a later local edit is timestamped 1 ms after that edit', () => {
     const local = createLocalRecord({ wanted: false }, LATER);
 
     expect(importFlags(local, { wanted: true }, EARLIER).flagUpdatedAt.wanted).toBe(LATER_PLUS_1_MS);
   });
 
-  test('a new seal also stamps a visited flag that is already on', () => {
+  test('a new seal also timestamps a visited flag that is already on', () => {
     const local = createLocalRecord({ visited: true }, EARLIER);
 
     expect(importFlags(local, { seal: true }, LATER).flagUpdatedAt).toMatchObject({ visited: LATER, seal: LATER });

@@ -1,16 +1,11 @@
-import { createBlankRecord, setFlags } from '@/lib/notebook/flags';
 import { EMPTY_NOTEBOOK, putRows } from '@/lib/notebook/notebook';
-import type { Flags } from '@/lib/notebook/rows';
 import { summarizeImport } from '@/lib/record-file/import-summary';
 import { createSampleVisit } from '../../../dev/sample-notebooks';
+import { createLocalRecord, SHRINE_ID } from '../../support/record-file';
 
-const SHRINE_ID = 'hitachi-kashima';
 const EARLIER = '2026-03-01T00:00:00.000Z';
 const LATER = '2026-06-01T00:00:00.000Z';
 const SAMPLE_VISIT = createSampleVisit({ shrineId: SHRINE_ID, date: '2019-05' });
-
-const createLocalRecord = (flags: Partial<Flags>, updatedAt: string) =>
-  setFlags(createBlankRecord(SHRINE_ID), flags, Date.parse(updatedAt));
 
 const sealRecord = createLocalRecord({ seal: true }, LATER);
 
