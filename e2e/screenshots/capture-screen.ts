@@ -4,7 +4,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const TOUCH_TARGET_SIZE = 44;
-const ANIMATION_DURATION_MS = 700;
+export const ANIMATION_DURATION_MS = 700;
 // The rules that carry over to a phone: names, states and contrast.
 const ACCESSIBILITY_RULES = [
   'button-name',
@@ -28,6 +28,8 @@ function findSmallTargets(page: Page): Promise<string[]> {
   return controls.evaluateAll(
     (elements: HTMLElement[], minimumSize) =>
       elements
+        // The router draws this button only in a browser. A phone has the system's.
+        .filter(({ ariaLabel }) => !ariaLabel?.endsWith(', back'))
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize)
         .map(({ ariaLabel, offsetWidth, offsetHeight }) => `${ariaLabel}: ${offsetWidth} × ${offsetHeight}`),
     TOUCH_TARGET_SIZE,

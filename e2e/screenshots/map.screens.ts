@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 import regions from '../../assets/data/regions.json';
-import { captureScreen } from './capture-screen';
-
-const SHEET_ANIMATION_MS = 700;
+import { ANIMATION_DURATION_MS, captureScreen } from './capture-screen';
 
 async function pressLocateButton(page: Page): Promise<void> {
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.getByRole('button', { name: '現在地を表示' }).click();
 }
 
 async function expandSheet(page: Page): Promise<void> {
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   const sheetBox = await page.getByRole('dialog').boundingBox();
   await page.mouse.move(100, (sheetBox?.y ?? 0) + 10);
   await page.mouse.down();
@@ -18,9 +16,14 @@ async function expandSheet(page: Page): Promise<void> {
   await page.mouse.up();
 }
 
+async function filterUnvisited(page: Page): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.getByRole('radio', { name: '未参拝' }).click();
+}
+
 /** Taps the centre of a pin, where the target of a neighbour may be on top. */
 async function tapPin(page: Page, name: string): Promise<void> {
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.getByLabel(`：${name}（`).click({ force: true });
 }
 
@@ -32,12 +35,8 @@ captureScreen('map-national-complete', '/map?scenario=complete');
 captureScreen('map-national-list', '/map?scenario=in-progress', expandSheet);
 captureScreen('map-national-zoomed', '/map?scenario=in-progress', (page) => tapPin(page, '賀茂別雷神社'));
 captureScreen('map-national-zoomed-suwa', '/map?scenario=in-progress', (page) => tapPin(page, '諏訪大社 上社本宮'));
-captureScreen('map-filtered', '/regions/kinki?scenario=in-progress', (page) =>
-  page.getByRole('radio', { name: '未参拝' }).click(),
-);
-captureScreen('map-filtered-empty', '/regions/kinki?scenario=complete', (page) =>
-  page.getByRole('radio', { name: '未参拝' }).click(),
-);
+captureScreen('map-filtered', '/regions/kinki?scenario=in-progress', filterUnvisited);
+captureScreen('map-filtered-empty', '/regions/kinki?scenario=complete', filterUnvisited);
 
 captureScreen('map-offline', '/regions/chubu?scenario=offline');
 captureScreen('map-tile-error', '/map?scenario=tile-error');

@@ -76,6 +76,14 @@ describe('the status card in Settings', () => {
 });
 
 describe('the backup screen', () => {
+  test('leads to the export while signed out', async () => {
+    const { press } = await renderApp('/backup', { notebook: NOTEBOOK });
+
+    await press('button', '記録を書き出す');
+
+    expect(await screen.findByRole('button', { name: 'ファイルに書き出す' })).toBeOnTheScreen();
+  });
+
   test('今すぐ同期 shows a failure of the server', async () => {
     const { press, services } = await renderSignedIn('/backup');
     services.backup.transport.fault = { refuse: { status: 500 } };
@@ -190,7 +198,7 @@ describe('the choice after signing in to a different account', () => {
   test('says what erasing does', async () => {
     await renderConflict();
 
-    expect(screen.getByRole('button', { name: /この端末の記録を消し.*バックアップを復元/s })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /消したあと.*バックアップを復元/s })).toBeOnTheScreen();
   });
 
   test('erases the records', async () => {

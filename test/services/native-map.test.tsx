@@ -19,7 +19,8 @@ jest.mock('react-native-maps', () => {
     return createElement('MapView', { testID: 'map', ...props });
   }
   const MockMarker = (props: object) => createElement('Marker', { testID: 'marker', ...props });
-  return { __esModule: true, default: MockMapView, Marker: MockMarker };
+  const MockPolyline = (props: object) => createElement('Polyline', { testID: 'polyline', ...props });
+  return { __esModule: true, default: MockMapView, Marker: MockMarker, Polyline: MockPolyline };
 });
 
 const isAndroid = Platform.OS === 'android';
@@ -30,7 +31,9 @@ const PIN: MapPin = {
   position: { lat: 33.6, lng: 133.6 },
   kind: 'unmarked',
   size: 'large',
+  site: { lat: 33.5, lng: 133.5 },
   isCrowded: false,
+  isDisplaced: false,
   accessibilityLabel: '土佐神社',
 };
 
@@ -195,4 +198,13 @@ test('the map is hidden from screen readers', async () => {
   await renderMap();
 
   expect(isHiddenFromAccessibility(getMap())).toBe(true);
+});
+
+test('only a displaced pin has a line to its site', async () => {
+  await renderMap({ pins: [PIN, { ...PIN, id: 'displaced', isDisplaced: true }] });
+
+  expect(screen.getByTestId('polyline', { includeHiddenElements: true })).toHaveProp('coordinates', [
+    { latitude: 33.6, longitude: 133.6 },
+    { latitude: 33.5, longitude: 133.5 },
+  ]);
 });

@@ -34,7 +34,7 @@ export function AccountConflictChoice(): ReactElement {
         <GroupedRow
           icon={Eraser}
           title="端末の記録を消して始める"
-          description={'この端末の記録を消し、\n今のアカウントの\nバックアップを復元します'}
+          description={'消したあと、今のアカウントの\nバックアップを復元します'}
           onPress={() => void eraseNotebook()}
         />
         <GroupedRow

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -81,6 +83,7 @@ export function SignedOutRows(): ReactElement {
   return (
     <Section title="この端末">
       <GroupedList>
+        <GroupedRow icon={Share} title="記録を書き出す" onPress={() => router.navigate('/export')} />
         <GroupedRow
           icon={Eraser}
           title="この端末の記録を消す"

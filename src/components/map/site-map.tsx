@@ -24,7 +24,9 @@ export function SiteMap({ name, position }: { name: string; position: LatLng }):
     position,
     kind: 'site',
     size: 'large',
+    site: position,
     isCrowded: false,
+    isDisplaced: false,
     accessibilityLabel: name,
   };
 

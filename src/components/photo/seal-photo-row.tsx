@@ -29,10 +29,7 @@ export function SealPhotoRow({ shrine }: { shrine: Shrine }): ReactElement {
   });
 
   return (
-    <Section
-      title="御朱印の写真"
-      detail={photos.length > 0 ? `${photos.length} / ${MAX_PHOTOS_PER_SHRINE}枚` : undefined}
-    >
+    <Section title="御朱印の写真" detail={formatPhotoCount(photos.length)}>
       <GroupedList>
         {photos.length > 0 && <ThumbnailGrid photos={photos} />}
         {photos.length < MAX_PHOTOS_PER_SHRINE && (
@@ -75,4 +72,10 @@ function CameraDeniedBanner({ onSettingsOpened }: { onSettingsOpened: () => void
       </YStack>
     </StatusBanner>
   );
+}
+
+/** Two devices that add photos offline can exceed `MAX_PHOTOS_PER_SHRINE`. */
+function formatPhotoCount(photoCount: number): string | undefined {
+  if (photoCount === 0) return undefined;
+  return photoCount > MAX_PHOTOS_PER_SHRINE ? `${photoCount}枚` : `${photoCount} / ${MAX_PHOTOS_PER_SHRINE}枚`;
 }

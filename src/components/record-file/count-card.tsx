@@ -47,7 +47,7 @@ function CountRow({ label, count, unit, children }: CountRowProps): ReactElement
       <BodyText flex={1}>{label}</BodyText>
       <XStack items="baseline" gap={4}>
         <MinchoText size="title" secondary={count === 0}>
-          {count}
+          {count.toLocaleString('ja-JP')}
         </MinchoText>
         <BodyText size="footnote" secondary>
           {unit}

@@ -26,6 +26,8 @@ export type PinPlacement<Site> = {
   size: PinSize;
   /** True when another pin is closer than `PIN_TARGET_SIZE`, so that a tap cannot choose between them. */
   isCrowded: boolean;
+  /** True when a medium or large pin has moved so far that it no longer covers `site`. */
+  isDisplaced: boolean;
 };
 
 /** Rounds `scale` down to a fixed step, so that the rounding noise of a pan does not change the layout. */
@@ -48,6 +50,8 @@ export function layOutPins<Site extends LatLng>(sites: readonly Site[], scale: n
     position: unprojectPoint(point, scale),
     size,
     isCrowded: countNeighbors(point, points) > 0,
+    isDisplaced:
+      size !== 'small' && measureDistance(point, projectPosition(point.site, scale)) > PIN_DIAMETERS[size] / 2,
   }));
 }
 

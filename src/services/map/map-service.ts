@@ -9,10 +9,14 @@ import type { PinKind } from './pin-drawing';
 export type MapPin = {
   id: string;
   position: LatLng;
+  /** The true position of what the pin marks. */
+  site: LatLng;
   kind: PinKind;
   size: PinSize;
   /** True when the target overlaps that of another pin. A press then zooms in. */
   isCrowded: boolean;
+  /** True when the pin does not cover `site`. A leader line then joins them. */
+  isDisplaced: boolean;
   /** Written beside the pin by a view that has no place names of its own. */
   name: string;
   accessibilityLabel: string;

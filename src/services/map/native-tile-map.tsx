@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import MapView, { type Region } from 'react-native-maps';
+import MapView, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { transformCamera, type Camera, type Size } from '@/lib/map/map-camera';
+import { PALETTES } from '@/tamagui.config';
 import type { TileMapProps } from './map-service';
 import { NativeMarker } from './native-marker';
+import { LEADER_LINE_WIDTH } from './pin-drawing';
 
 export const TILE_TIMEOUT_MS = 10_000;
 const MOVE_DURATION_MS = 500;
@@ -82,6 +84,16 @@ export function NativeTileMap({ ref, onTilesLoad, onTilesError, ...props }: Tile
         onMapLoaded={isAndroid ? handleLoad : undefined}
         onRegionChangeComplete={handleRegionChange}
       >
+        {pins
+          .filter((pin) => pin.isDisplaced)
+          .map(({ id, position, site }) => (
+            <Polyline
+              key={id}
+              coordinates={[position, site].map(({ lat, lng }) => ({ latitude: lat, longitude: lng }))}
+              strokeColor={PALETTES[colorScheme].unmarked}
+              strokeWidth={LEADER_LINE_WIDTH}
+            />
+          ))}
         {pins.map((pin) => (
           // A new key replaces the marker, so that it cannot keep a stale image.
           <NativeMarker

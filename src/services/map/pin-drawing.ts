@@ -8,6 +8,8 @@ export type PinKind = ShrineState | 'site';
 // All coordinates are relative to the centre of a disc of this diameter.
 const DISC_DIAMETER = 28;
 
+export const LEADER_LINE_WIDTH = 1.5;
+
 const TORII_PATH = 'M-7-5.6Q0-3.8 7-5.6M-5.4-.8H5.4M-3.4-4.4-4 6.4M3.4-4.4 4 6.4';
 const CHECK_PATH = 'M-5.2.4-1.6 4 5.4-3.8';
 const BOOKMARK_PATH = 'M-3.8-5.4H3.8V5.8L0 3-3.8 5.8Z';

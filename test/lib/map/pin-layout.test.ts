@@ -118,3 +118,12 @@ test('separated pins keep their compass order', () => {
 test('quantizeScale ignores rounding noise', () => {
   expect(quantizeScale(100.2)).toBe(quantizeScale(100));
 });
+
+test.each([
+  { siteCount: 1, expected: false },
+  { siteCount: 2, expected: true },
+])('large pins of $siteCount adjacent sites have isDisplaced $expected', ({ siteCount, expected }) => {
+  const pins = layOutPins(createCluster(siteCount), 100);
+
+  expect(pins.map((pin) => pin.isDisplaced)).toEqual(Array(siteCount).fill(expected));
+});

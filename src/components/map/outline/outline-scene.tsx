@@ -7,6 +7,7 @@ import { getViewportPoint, type Camera, type ScreenPoint, type Size } from '@/li
 import { PIN_DIAMETERS } from '@/lib/map/pin-layout';
 import type { MapViewProps } from '@/services/map/map-service';
 import { Coastline } from './coastline';
+import { LeaderLines } from './leader-lines';
 import { OutlinePin, PositionDot } from './outline-pin';
 
 /** How far the scene extends past each edge of the viewport, in points, so that a pan reveals land. */
@@ -33,6 +34,7 @@ export function OutlineScene(props: Props): ReactElement {
     <View position="relative" {...viewport}>
       <View position="absolute" l={-OVERSCAN} t={-OVERSCAN} pointerEvents="none">
         <Coastline camera={camera} size={sceneSize} />
+        <LeaderLines pins={pins} camera={camera} size={sceneSize} />
       </View>
       {labels.map((label) => (
         <PinLabel key={label.id} label={label} />
