@@ -21,18 +21,19 @@ const ACCESSIBILITY_RULES = [
 ];
 
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'textbox', 'searchbox'] as const;
+// The header's back button and the calendar's days are the system's on a phone.
+const SYSTEM_CONTROL_LABEL_PATTERN = /, back$|^\d+年\d+月\d+日$/;
 
 /** Describes each control whose width or height is below `TOUCH_TARGET_SIZE`. */
 function findSmallTargets(page: Page): Promise<string[]> {
   const controls = CONTROL_ROLES.map((role) => page.getByRole(role)).reduce((union, locator) => union.or(locator));
   return controls.evaluateAll(
-    (elements: HTMLElement[], minimumSize) =>
+    (elements: HTMLElement[], { minimumSize, systemLabelPattern }) =>
       elements
-        // The router draws this button only in a browser. A phone has the system's.
-        .filter(({ ariaLabel }) => !ariaLabel?.endsWith(', back'))
+        .filter(({ ariaLabel }) => !systemLabelPattern.test(ariaLabel ?? ''))
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize)
         .map(({ ariaLabel, offsetWidth, offsetHeight }) => `${ariaLabel}: ${offsetWidth} × ${offsetHeight}`),
-    TOUCH_TARGET_SIZE,
+    { minimumSize: TOUCH_TARGET_SIZE, systemLabelPattern: SYSTEM_CONTROL_LABEL_PATTERN },
   );
 }
 

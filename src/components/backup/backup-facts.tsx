@@ -27,7 +27,7 @@ export function BackupFacts({ provider }: { provider: Provider }): ReactElement 
         <GroupedRow
           icon={ArrowLeftRight}
           title="iPhoneとAndroidの間では"
-          description="バックアップは別々です。写真以外の記録は、書き出しと読み込みで移せます。"
+          description="バックアップは別々です。写真以外の記録は、書き出したファイルを読み込むと移せます。"
         />
       </GroupedList>
     </Section>

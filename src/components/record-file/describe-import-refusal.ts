@@ -24,7 +24,7 @@ const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'inva
     title: 'ファイルが壊れています',
     message: `途中で切れているか、JSONの書式が崩れています。${EXPORT_AGAIN}`,
   },
-  encoding: { title: '文字化けしています', message: `文字コードをUTF-8にして保存し直すか、${EXPORT_AGAIN}` },
+  encoding: { title: '文字化けしています', message: `UTF-8で保存し直すか、${EXPORT_AGAIN}` },
   otherApp: {
     title: 'ほかのアプリのファイルです',
     message: `いちのみちの${CHOOSE_EXPORT}`,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ProvinceSeal } from '@/components/shrine/province-seal';
 import { Card, Divider } from '@/components/ui/card';
 import { BodyText, MinchoText } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useNotebook } from '@/hooks/use-notebook';
 import { SHRINES } from '@/lib/catalog/catalog';
 import { formatEraYear } from '@/lib/dates/japanese-era';
@@ -12,6 +13,7 @@ import { buildTimeline, getDateRange } from '@/lib/notebook/timeline';
 /** The 満願 page, shown once every shrine is visited. */
 export function CompletionCard(): ReactElement {
   const visits = useNotebook((notebook) => notebook.visits);
+  const isLargeText = useIsLargeText();
   const dateRange = getDateRange(buildTimeline(SHRINES, visits));
   return (
     <Card p={6}>
@@ -32,7 +34,7 @@ export function CompletionCard(): ReactElement {
         {dateRange && (
           <>
             <Divider />
-            <XStack px={4}>
+            <XStack flexDirection={isLargeText ? 'column' : 'row'} justify="space-around" rowGap={12} px={4}>
               <LabeledDate label="最初の参拝" date={dateRange.first} />
               <LabeledDate label="最近の参拝" date={dateRange.last} />
             </XStack>
@@ -45,7 +47,7 @@ export function CompletionCard(): ReactElement {
 
 function LabeledDate({ label, date }: { label: string; date: string }): ReactElement {
   return (
-    <YStack flex={1} items="center">
+    <YStack shrink={1} items="center">
       <BodyText size="metadata" color="$accent" bold>
         {label}
       </BodyText>

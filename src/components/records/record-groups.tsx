@@ -8,7 +8,7 @@ import type { Shrine } from '@/lib/catalog/catalog-types';
 import { formatEraYear } from '@/lib/dates/japanese-era';
 import { UNDATED_LABEL } from '@/lib/dates/visit-date';
 import { buildTimeline, type TimelineEntry, type TimelineGroup } from '@/lib/notebook/timeline';
-import { SealBookHeading, SealBookRow, SEALS_PER_ROW } from './seal-book-row';
+import { SealBookHeading, SealBookRow, useSealColumnCount } from './seal-book-row';
 import { TimelineRow } from './timeline-row';
 
 /** The three views of 記録 share one list, so that the header above them stays in place. */
@@ -16,12 +16,14 @@ export type RecordsView = 'regions' | 'timeline' | 'sealBook';
 
 type RecordsRow = { id: string } & ({ type: 'visit'; entry: TimelineEntry } | { type: 'seals'; shrines: Shrine[] });
 
-// These groups are constant: each cell subscribes to its own record, so a toggle does not render the list again.
-const SEAL_BOOK_GROUPS: CardGroup<RecordsRow>[] = groupByRegion(SHRINES).map(({ region, rows }) => ({
-  key: `${region.id}-heading`,
-  heading: <SealBookHeading region={region} />,
-  rows: chunk(rows, SEALS_PER_ROW).map((shrines, index) => ({ type: 'seals', id: `${region.id}-${index}`, shrines })),
-}));
+// These groups hold no record: each cell subscribes to its own, so a toggle does not render the list again.
+function createSealBookGroups(columnCount: number): CardGroup<RecordsRow>[] {
+  return groupByRegion(SHRINES).map(({ region, rows }) => ({
+    key: `${region.id}-heading`,
+    heading: <SealBookHeading region={region} />,
+    rows: chunk(rows, columnCount).map((shrines, index) => ({ type: 'seals', id: `${region.id}-${index}`, shrines })),
+  }));
+}
 
 function createYearGroup({ year, entries }: TimelineGroup): CardGroup<RecordsRow> {
   const title = year ? String(Number(year)) : UNDATED_LABEL;
@@ -36,8 +38,9 @@ function createYearGroup({ year, entries }: TimelineGroup): CardGroup<RecordsRow
 export function useRecordGroups(view: RecordsView): CardGroup<RecordsRow>[] {
   const visitedShrines = useFlaggedShrines('visited');
   const visits = useNotebook((notebook) => notebook.visits);
+  const sealBookGroups = createSealBookGroups(useSealColumnCount());
   if (view === 'timeline') return buildTimeline(visitedShrines, visits).map(createYearGroup);
-  return view === 'sealBook' ? SEAL_BOOK_GROUPS : [];
+  return view === 'sealBook' ? sealBookGroups : [];
 }
 
 export function renderRecordsRow(row: RecordsRow): ReactElement {

@@ -10,6 +10,7 @@ import { ListHeading } from '@/components/ui/list-heading';
 import { useContentWidth } from '@/components/ui/screen-layout';
 import { BodyText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useNotebook, useProgress, useShrineRecord } from '@/hooks/use-notebook';
 import { getRegionShrines } from '@/lib/catalog/catalog';
 import type { Region, Shrine } from '@/lib/catalog/catalog-types';
@@ -18,12 +19,15 @@ import { describeFlags, getShrineState } from '@/lib/notebook/flags';
 import { isComplete } from '@/lib/notebook/progress';
 import { getShrinePhotos } from '@/lib/photo/photo-order';
 
-export const SEALS_PER_ROW = 4;
 const SIDE_PADDING = 6;
 // Below this width, neighbouring captions of six characters would touch.
 const NARROW_CELL_WIDTH = 74;
 // A collected seal is set a little askew, as if stamped by hand.
 const TILTS = ['-2deg', '1.5deg', '-1deg', '2.5deg', '1deg'];
+
+export function useSealColumnCount(): number {
+  return useIsLargeText() ? 2 : 4;
+}
 
 export function SealBookHeading({ region }: { region: Region }): ReactElement {
   const progress = useProgress(getRegionShrines(region.id));
@@ -35,7 +39,8 @@ export function SealBookHeading({ region }: { region: Region }): ReactElement {
 }
 
 export function SealBookRow({ shrines }: { shrines: readonly Shrine[] }): ReactElement {
-  const cellWidth = Math.floor((useContentWidth() - 2 * SIDE_PADDING) / SEALS_PER_ROW);
+  const columnCount = useSealColumnCount();
+  const cellWidth = Math.floor((useContentWidth() - 2 * SIDE_PADDING) / columnCount);
   return (
     <XStack px={SIDE_PADDING} py={10}>
       {/* Index keys let the list recycle a row's cells. */}

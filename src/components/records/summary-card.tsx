@@ -6,6 +6,7 @@ import { CappedText } from '@/components/ui/capped-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { BodyText } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useProgress } from '@/hooks/use-notebook';
 import { SHRINES } from '@/lib/catalog/catalog';
 import { isComplete } from '@/lib/notebook/progress';
@@ -13,10 +14,11 @@ import { ProgressRing } from './progress-ring';
 
 export function SummaryCard(): ReactElement {
   const progress = useProgress(SHRINES);
+  const isLargeText = useIsLargeText();
   return (
-    <Card padded flexDirection="row" items="center" gap={18}>
+    <Card padded flexDirection={isLargeText ? 'column' : 'row'} items="center" gap={18}>
       <ProgressRing progress={progress} />
-      <YStack flex={1} gap={2}>
+      <YStack width="100%" shrink={1} gap={2}>
         <CountRow icon={<FlagIcon flag="seal" size={17} />} label="御朱印" count={progress.seal} />
         <CountRow icon={<FlagIcon flag="wanted" size={17} />} label="行きたい" count={progress.wanted} />
         {isComplete(progress) ? (

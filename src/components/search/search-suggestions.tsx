@@ -6,6 +6,7 @@ import { useContentPadding } from '@/components/ui/screen-layout';
 import { Section } from '@/components/ui/section';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { REGIONS } from '@/lib/catalog/catalog';
 import type { Region } from '@/lib/catalog/catalog-types';
 import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search/search-suggestions';
@@ -16,6 +17,7 @@ type Props = { onSelect: (query: string) => void };
 /** What the search screen offers before anything is typed. */
 export function SearchSuggestions({ onSelect }: Props): ReactElement {
   const padding = useContentPadding();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -28,7 +30,7 @@ export function SearchSuggestions({ onSelect }: Props): ReactElement {
             <Touchable
               key={name}
               label={`${name}、${reading}`}
-              style={{ flexGrow: 1, flexBasis: '30%' }}
+              style={{ flexGrow: 1, flexBasis: isLargeText ? '45%' : '30%' }}
               onPress={() => onSelect(name)}
             >
               <Card grow={1} items="center" px={4} py={10}>

@@ -2,8 +2,9 @@ import { YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { CappedText } from './capped-text';
 import { Icon } from './icon';
-import { BodyText, MinchoText } from './text';
+import { BodyText } from './text';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
@@ -18,7 +19,8 @@ type Props = {
 };
 
 export function EmptyState({ title, message, icon, illustration, children }: Props): ReactElement {
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height < SHORT_SCREEN_HEIGHT;
   return (
     <YStack items="center" gap={12} py={isShortScreen ? 16 : 40}>
       {!isShortScreen && illustration}
@@ -27,15 +29,15 @@ export function EmptyState({ title, message, icon, illustration, children }: Pro
           <Icon icon={icon} color="textSecondary" size={32} strokeWidth={1.75} />
         </YStack>
       )}
-      <MinchoText role="heading" size="title" fontSize={20} text="center">
+      <CappedText fontFamily="$mincho" role="heading" size="title" fontSize={20} text="center" maxFontScale={1.5}>
         {title}
-      </MinchoText>
+      </CappedText>
       {message !== undefined && (
         <BodyText size="footnote" lineHeight={21} secondary text="center">
           {message}
         </BodyText>
       )}
-      <YStack width="100%" maxW={300} gap={12} pt={8}>
+      <YStack width="100%" maxW={300 * fontScale} gap={12} pt={8}>
         {children}
       </YStack>
     </YStack>

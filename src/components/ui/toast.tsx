@@ -53,7 +53,10 @@ function ToastContent({ message, action }: { message: string; action?: ToastActi
   return (
     <XStack
       items="center"
-      gap={12}
+      flexWrap="wrap"
+      justify="flex-end"
+      content="center"
+      columnGap={12}
       minH={52}
       mx="$screenPadding"
       px={16}
@@ -61,7 +64,7 @@ function ToastContent({ message, action }: { message: string; action?: ToastActi
       bg="$textPrimary"
       boxShadow={FLOATING_SHADOW}
     >
-      <BodyText flex={1} py={12} size="footnote" fontSize={14} color="$screenBackground">
+      <BodyText grow={1} shrink={1} py={12} size="footnote" fontSize={14} color="$screenBackground">
         {message}
       </BodyText>
       {action && <ToastButtons action={action} />}
@@ -81,7 +84,7 @@ function ToastButtons({ action }: { action: ToastAction }): ReactElement {
   }, [isScreenReaderEnabled]);
 
   return (
-    <>
+    <XStack shrink={1} gap={12}>
       <Touchable
         label={action.label}
         style={{ flexShrink: 1 }}
@@ -103,6 +106,6 @@ function ToastButtons({ action }: { action: ToastAction }): ReactElement {
           <Icon icon={X} color="screenBackground" size={18} />
         </Touchable>
       )}
-    </>
+    </XStack>
   );
 }

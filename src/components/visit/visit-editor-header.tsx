@@ -3,8 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BodyText } from '@/components/ui/text';
+import { CappedText } from '@/components/ui/capped-text';
 import { Touchable } from '@/components/ui/touchable';
+
+// Like a system navigation bar, the header stays on one line at any text size.
+const MAX_FONT_SCALE = 1.3;
 
 export function VisitEditorHeader(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -14,12 +17,14 @@ export function VisitEditorHeader(): ReactElement {
     <XStack items="center" gap={8} px="$screenPadding" pt={topPadding}>
       <YStack flex={1} items="flex-start">
         <Touchable label="キャンセル" onPress={() => router.back()}>
-          <BodyText secondary>キャンセル</BodyText>
+          <CappedText secondary maxFontScale={MAX_FONT_SCALE}>
+            キャンセル
+          </CappedText>
         </Touchable>
       </YStack>
-      <BodyText role="heading" size="rowTitle" bold>
+      <CappedText role="heading" size="rowTitle" bold maxFontScale={MAX_FONT_SCALE}>
         参拝日
-      </BodyText>
+      </CappedText>
       <YStack flex={1} />
     </XStack>
   );
