@@ -38,7 +38,7 @@ captureScreen('bulk-entry-picker-empty', EMPTY_URL, async (page) => {
   await checkShrine(page, '鳥海山大物忌神社 蕨岡口之宮');
   await page.getByRole('button', { name: 'カレンダーで選ぶ' }).click();
 });
-captureScreen('bulk-entry-no-match', EMPTY_URL, (page) => typeQuery(page, 'ぬぬぬ'));
+captureScreen('bulk-entry-no-match', EMPTY_URL, (page) => typeQuery(page, '明治神宮'));
 captureScreen('bulk-entry-none-checked', EMPTY_URL, (page) => page.getByRole('radio', { name: '選択中' }).click());
 captureScreen('bulk-entry-refused-date', EMPTY_URL, async (page) => {
   await checkShrine(page, '北海道神宮', '2019/2/30');

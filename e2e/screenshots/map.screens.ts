@@ -17,8 +17,8 @@ async function expandSheet(page: Page): Promise<void> {
 }
 
 async function filterUnvisited(page: Page): Promise<void> {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.getByRole('radio', { name: '未参拝' }).click();
+  // `click` would scroll the screen to reach a sheet that is still sliding in.
+  await page.getByRole('radio', { name: '未参拝' }).dispatchEvent('click');
 }
 
 /** Taps the centre of a pin, where the target of a neighbour may be on top. */

@@ -8,7 +8,7 @@ const QUERIES = {
   'longest-name': 'おおものいみ',
   'several-words': '大分　八幡',
   mountain: '本宮山',
-  'no-result': 'ぬるぽ',
+  'no-result': '明治神宮',
 };
 
 captureScreen('search-suggestions', SEARCH_URL);

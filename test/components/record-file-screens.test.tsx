@@ -170,7 +170,7 @@ describe('import', () => {
     [/ほかのアプリのファイル/, createExportFile({ app: 'another-app' })],
     [/アプリを最新版に/, createExportFile({ schema: 2 })],
     [/参拝日（visits）がない/, createExportFile({ visits: undefined })],
-    [/参拝日の1件目（鹿島神宮）は、日付（date）/, createExportFile({ visits: invalidVisits })],
+    [/参拝日の1件目（鹿島神宮）\s日付（date）/, createExportFile({ visits: invalidVisits })],
     [/500件まで/, createExportFile({ records: tooManyRecords })],
   ])('a refusal says %s and changes nothing', async (expectedMessage, file) => {
     const { getStoredNotebook } = await chooseFile(file);

@@ -6,28 +6,28 @@ import type { ImportedField } from '@/lib/record-file/import-rows';
 
 export type RefusalText = { title: string; message: string };
 
-const CHOOSE_EXPORT = '「記録を書き出す」で作ったファイルを選んでください。';
+const CHOOSE_EXPORT = '「記録を書き出す」で作った\nファイルを選んでください。';
 const EXPORT_AGAIN = '元の端末で書き出し直してください。';
 
 const FILE_REFUSALS: Record<Exclude<ImportRefusal['cause'], 'invalidKey' | 'invalidRow'>, RefusalText> = {
   tooLarge: {
     title: 'ファイルが大きすぎます',
-    message: `読み込めるのは${IMPORT_SIZE_LIMIT_MB}MBまでです。${CHOOSE_EXPORT}`,
+    message: `読み込めるのは${IMPORT_SIZE_LIMIT_MB}MBまでです。\n${CHOOSE_EXPORT}`,
   },
   unreadable: {
     title: 'ファイルを開けません',
-    message: '書き出したJSONファイルを端末に保存してから、もう一度選んでください。',
+    message: 'ファイルを端末に保存してから、\nもう一度選んでください。',
   },
   empty: { title: 'ファイルが空です', message: EXPORT_AGAIN },
-  notJson: { title: '形式が違うファイルです', message: `UTF-8のJSONではありません。${CHOOSE_EXPORT}` },
+  notJson: { title: '形式が違うファイルです', message: `UTF-8のJSONではありません。\n${CHOOSE_EXPORT}` },
   malformed: {
     title: 'ファイルが壊れています',
-    message: `途中で切れているか、JSONの書式が崩れています。${EXPORT_AGAIN}`,
+    message: `途中で切れているか、\n書式が崩れています。\n${EXPORT_AGAIN}`,
   },
-  encoding: { title: '文字化けしています', message: `UTF-8で保存し直すか、${EXPORT_AGAIN}` },
+  encoding: { title: '文字化けしています', message: `UTF-8で保存し直すか、\n${EXPORT_AGAIN}` },
   otherApp: {
     title: 'ほかのアプリのファイルです',
-    message: `いちのみちの${CHOOSE_EXPORT}`,
+    message: `いちのみちの\n${CHOOSE_EXPORT}`,
   },
   newerSchema: {
     title: '新しい形式のファイルです',
@@ -45,7 +45,7 @@ const FIELD_PROBLEMS: Record<ImportedField, string> = {
   seal: '御朱印（seal）がtrueでもfalseでもありません',
   wanted: '行きたい（wanted）がtrueでもfalseでもありません',
   deleted: '削除の印（deleted）がtrueでもfalseでもありません',
-  date: `日付（date）が、${EARLIEST_YEAR}年から今日までの「2019-05-03」の形の日付ではありません`,
+  date: `日付（date）が正しくありません。\n${EARLIEST_YEAR}年から今日までの日付を、\n「2019-05-03」の形で書きます`,
   precision: '日付の詳しさ（precision）が日付と合いません',
   note: `メモ（note）が${NOTE_LENGTH_LIMIT}文字以内の文章ではありません`,
   createdAt: '作成日時（createdAt）が正しくありません',
@@ -58,7 +58,7 @@ function describeInvalidRow({ table, rowIndex, field, shrineId = '' }: InvalidRo
   const problem = field ? FIELD_PROBLEMS[field] : '記録の形になっていません';
   return {
     title: '記録に誤りがあります',
-    message: `${rowLabel}は、${problem}。ファイルを直すか、${EXPORT_AGAIN}`,
+    message: `${rowLabel}\n${problem}。\nファイルを直すか、\n${EXPORT_AGAIN}`,
   };
 }
 
@@ -67,6 +67,6 @@ export function describeImportRefusal(refusal: ImportRefusal): RefusalText {
   if (refusal.cause !== 'invalidKey') return FILE_REFUSALS[refusal.cause];
   return {
     title: '必要な項目がありません',
-    message: `${KEY_LABELS[refusal.key]}（${refusal.key}）がないか、正しくありません。${EXPORT_AGAIN}`,
+    message: `${KEY_LABELS[refusal.key]}（${refusal.key}）を\n読み取れません。\n${EXPORT_AGAIN}`,
   };
 }

@@ -31,7 +31,10 @@ export function ImportScreen(): ReactElement {
             onPress={() => confirmImport(state)}
           />
           {state.errorMessage !== undefined && (
-            <StatusBanner title="記録は変わっていません" message={state.errorMessage} />
+            <StatusBanner
+              title="読み込めませんでした"
+              message={`${state.errorMessage}\nこの端末の記録は変わっていません。`}
+            />
           )}
           <TextButton variant="secondary" label="別のファイルを選ぶ" {...pickerProps} />
         </YStack>

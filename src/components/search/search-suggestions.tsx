@@ -2,7 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Card, GroupedList } from '@/components/ui/card';
-import { useContentPadding } from '@/components/ui/screen-layout';
+import { useContentPadding, useContentWidth } from '@/components/ui/screen-layout';
 import { Section } from '@/components/ui/section';
 import { BodyText, MinchoText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -11,6 +11,9 @@ import { REGIONS } from '@/lib/catalog/catalog';
 import type { Region } from '@/lib/catalog/catalog-types';
 import { listOldProvinces, SUGGESTED_DEITIES } from '@/lib/search/search-suggestions';
 import { SECTION_GAP } from '@/tamagui.config';
+
+/** Below this content width, four columns cannot hold a province of three characters. */
+const FOUR_COLUMN_WIDTH = 340;
 
 type Props = { onSelect: (query: string) => void };
 
@@ -56,16 +59,28 @@ export function SearchSuggestions({ onSelect }: Props): ReactElement {
   );
 }
 
+function useProvinceColumnCount(): number {
+  const contentWidth = useContentWidth();
+  if (useIsLargeText()) return 2;
+  return contentWidth < FOUR_COLUMN_WIDTH ? 3 : 4;
+}
+
 function RegionProvinces({ region, onSelect }: Props & { region: Region }): ReactElement {
+  const columnCount = useProvinceColumnCount();
   return (
     <XStack items="flex-start" gap={8} pl="$cardPadding" pr={8} py={5}>
       <BodyText role="heading" size="footnote" secondary minW={44} py={12}>
         {region.nameJa}
       </BodyText>
-      <XStack flex={1} flexWrap="wrap" columnGap={6}>
+      <XStack flex={1} flexWrap="wrap">
         {listOldProvinces(region.id).map(({ name, stem }) => (
-          <Touchable key={name} label={name} onPress={() => onSelect(name)}>
-            <YStack minW={62} items="center" px={10} py={6} rounded="$pill" bg="$screenBackground">
+          <Touchable
+            key={name}
+            label={name}
+            style={{ width: `${Math.floor(100 / columnCount)}%`, paddingRight: 6 }}
+            onPress={() => onSelect(name)}
+          >
+            <YStack items="center" py={6} rounded="$pill" bg="$screenBackground">
               <MinchoText>{stem}</MinchoText>
             </YStack>
           </Touchable>

@@ -22,7 +22,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Pro
   const { height, fontScale } = useWindowDimensions();
   const isShortScreen = height < SHORT_SCREEN_HEIGHT;
   return (
-    <YStack items="center" gap={12} py={isShortScreen ? 16 : 40}>
+    <YStack items="center" gap={12} py={isShortScreen ? 24 : 40}>
       {!isShortScreen && illustration}
       {icon && (
         <YStack width={72} height={72} items="center" justify="center" rounded="$pill" bg="$divider">

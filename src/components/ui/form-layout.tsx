@@ -23,7 +23,7 @@ export function FormLayout({ footer, children }: Props): ReactElement {
     >
       <YStack flex={1} style={CONTENT_COLUMN_STYLE}>
         {children}
-        <YStack gap={8} px="$screenPadding" pt={8} pb={bottomOffset}>
+        <YStack gap={8} px="$screenPadding" pt={10} pb={bottomOffset} borderTopWidth={1} borderColor="$divider">
           {footer}
         </YStack>
       </YStack>

@@ -21,7 +21,7 @@ export function getMapTarget(innerShrine: InnerShrine, parent: Shrine): MapTarge
       caveat: `${subject}は未確認のため、地図は${parent.nameJa}の位置を示します。`,
     };
   }
-  const mountainCaveat = '地図は山中の地点です。カーナビの目的地にはせず、登山口を目指してください。';
+  const mountainCaveat = 'ピンは山の中を指しています。\nカーナビの目的地にはせず、\n登山口を目指してください。';
   const caveats = [worshipPoint && '地図は遥拝する場所を示します。', innerShrine.isMountainRoute && mountainCaveat];
   return { name: `${parent.nameJa} ${siteName}`, position, caveat: caveats.filter(Boolean).join('') };
 }

@@ -18,7 +18,7 @@ type Props = Omit<MapViewProps, 'ref' | 'initialCamera' | 'onCameraChange'> & { 
 
 /** The coastline, pins and names, drawn for one camera. */
 export function OutlineScene(props: Props): ReactElement {
-  const { camera, viewport, coveredAreas, pins, currentPosition, onPinPress } = props;
+  const { camera, viewport, coveredAreas = [], pins, currentPosition, onPinPress } = props;
   const sceneSize = { width: viewport.width + 2 * OVERSCAN, height: viewport.height + 2 * OVERSCAN };
   const drawnPins = pins
     .map((pin) => ({ pin, ...getViewportPoint(pin.position, camera, viewport) }))
@@ -28,7 +28,10 @@ export function OutlineScene(props: Props): ReactElement {
   const labelAnchors = drawnPins
     .filter(({ pin }) => pin.size !== 'small')
     .map(({ pin, x, y }) => ({ id: pin.id, text: pin.name, x, y, radius: PIN_DIAMETERS[pin.size] / 2 }));
-  const labels = layOutLabels(labelAnchors, expandViewport(viewport, -LABEL_MARGIN), coveredAreas);
+  const siteDots = pins
+    .filter((pin) => pin.isDisplaced)
+    .map((pin) => ({ ...getViewportPoint(pin.site, camera, viewport), width: 0, height: 0 }));
+  const labels = layOutLabels(labelAnchors, expandViewport(viewport, -LABEL_MARGIN), [...coveredAreas, ...siteDots]);
 
   return (
     <View position="relative" {...viewport}>
