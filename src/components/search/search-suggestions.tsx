@@ -77,7 +77,7 @@ function RegionProvinces({ region, onSelect }: Props & { region: Region }): Reac
           <Touchable
             key={name}
             label={name}
-            style={{ width: `${Math.floor(100 / columnCount)}%`, paddingRight: 6 }}
+            style={{ width: `${Math.floor(100 / columnCount)}%`, paddingRight: 6, paddingVertical: 3 }}
             onPress={() => onSelect(name)}
           >
             <YStack items="center" py={6} rounded="$pill" bg="$screenBackground">
