@@ -67,6 +67,6 @@ export function describeImportRefusal(refusal: ImportRefusal): RefusalText {
   if (refusal.cause !== 'invalidKey') return FILE_REFUSALS[refusal.cause];
   return {
     title: '必要な項目がありません',
-    message: `${KEY_LABELS[refusal.key]}（${refusal.key}）を\n読み取れません。\n${EXPORT_AGAIN}`,
+    message: `${KEY_LABELS[refusal.key]}（${refusal.key}）がないか、\n正しくありません。\n${EXPORT_AGAIN}`,
   };
 }
