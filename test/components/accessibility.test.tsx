@@ -69,7 +69,15 @@ test('loading a photo is announced', async () => {
   expect(getAnnouncements()).toEqual(['写真を読み込んでいます']);
 });
 
-test('the reading of a typed date is announced, and that of the initial date is not', async () => {
+test('the reading of the initial date is not announced', async () => {
+  await renderApp(EDITOR_URL);
+
+  await screen.findByRole('button', { name: '保存' });
+
+  expect(getAnnouncements()).toEqual([]);
+});
+
+test('the reading of a typed date is announced', async () => {
   await renderApp(EDITOR_URL);
 
   await typeDate('H28');

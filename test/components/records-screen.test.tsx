@@ -62,7 +62,7 @@ test.each(['満願', '2011年1月1日', '2025年12月28日'])('109/109 shows %s'
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-test('109/109 no longer counts down to 満願', async () => {
+test('109/109 shows 参拝済み in place of 満願まで', async () => {
   await renderApp('/records', { notebook: createCompleteNotebook() });
 
   expect(await screen.findByLabelText('参拝済み109社')).toBeOnTheScreen();

@@ -104,3 +104,11 @@ export async function createDevicePair() {
   const phone = await createSignedInDevice();
   return { phone, tablet: await createSignedInDevice(phone.server), server: phone.server };
 }
+
+/** Returns two devices that have synced one photo. */
+export async function createSyncedPair() {
+  const pair = await createDevicePair();
+  await pair.phone.addPhoto();
+  await advanceTimers();
+  return pair;
+}

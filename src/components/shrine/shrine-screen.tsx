@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { InnerShrineSection } from '@/components/inner-shrine/inner-shrine-section';
-import { SealPhotoRow } from '@/components/photo/seal-photo-row';
+import { SealPhotoSection } from '@/components/photo/seal-photo-section';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { AfterFirstPaint } from '@/components/ui/after-first-paint';
 import { ArticleScrollView } from '@/components/ui/article-scroll-view';
@@ -40,7 +40,7 @@ function ShrineSections({ shrine }: { shrine: Shrine }): ReactElement {
   return (
     <>
       <VisitList shrineId={shrine.id} />
-      <SealPhotoRow shrine={shrine} />
+      <SealPhotoSection shrine={shrine} />
       <DeitySection deities={shrine.deities} />
       {shrine.note && (
         <Card>

@@ -19,7 +19,7 @@ import { openPhotoViewer } from './open-photo-viewer';
 import { PhotoThumbnail } from './photo-thumbnail';
 
 /** The 御朱印の写真 section of Shrine detail. */
-export function SealPhotoRow({ shrine }: { shrine: Shrine }): ReactElement {
+export function SealPhotoSection({ shrine }: { shrine: Shrine }): ReactElement {
   const photoTable = useNotebook((notebook) => notebook.photos);
   const photos = getShrinePhotos(photoTable, shrine.id);
   const isVisited = useShrineRecord(shrine.id)?.visited;
